@@ -1,0 +1,130 @@
+package preprocess
+
+import (
+	"image"
+	"math"
+	"slices"
+)
+
+// blur applies a Gaussian blur, which joins the dots of dot-matrix print and removes sensor noise.
+func blur(source *image.Gray, sigma float64) *image.Gray {
+	const weightScale = 1024
+	radius := int(math.Ceil(2 * sigma))
+	weights, weightSum := make([]int, 2*radius+1), 0
+	for index := range weights {
+		distance := float64(index-radius) / sigma
+		weights[index] = int(weightScale * math.Exp(-distance*distance/2))
+		weightSum += weights[index]
+	}
+	return filterBothAxes(source, radius, func(window []uint8) uint8 {
+		sum := weightSum / 2
+		for index, value := range window {
+			sum += weights[index] * int(value)
+		}
+		return uint8(sum / weightSum) //nolint:gosec // A weighted mean of bytes fits in a byte.
+	})
+}
+
+// filterBothAxes applies a separable filter, given as a function of a window of 2*radius+1 pixels.
+func filterBothAxes(source *image.Gray, radius int, filter func(window []uint8) uint8) *image.Gray {
+	return filterRowsAndTranspose(filterRowsAndTranspose(source, radius, filter), radius, filter)
+}
+
+func filterRowsAndTranspose(source *image.Gray, radius int, filter func(window []uint8) uint8) *image.Gray {
+	width, height := getSize(source)
+	result := newGray(height, width)
+	paddedRow := make([]uint8, width+2*radius)
+	for y := range height {
+		row := getRow(source, y)
+		copy(paddedRow[radius:], row)
+		for index := range radius {
+			paddedRow[index], paddedRow[radius+width+index] = row[0], row[width-1]
+		}
+		for x := range width {
+			result.Pix[x*result.Stride+y] = filter(paddedRow[x : x+2*radius+1])
+		}
+	}
+	return result
+}
+
+// flattenLighting divides source by its background, so that paper is white in light and in shadow.
+// A dark area wider than about maxStrokeWidth counts as background, which also turns the table white.
+func flattenLighting(source *image.Gray, maxStrokeWidth int) *image.Gray {
+	const (
+		closingRadius = 3
+		// Dividing by a darker background than this would amplify noise into shapes.
+		minBackground = 40
+	)
+	blocks := shrinkToBrightest(source, max(maxStrokeWidth/(2*closingRadius), 1))
+	closed := filterBothAxes(filterBothAxes(blocks, closingRadius, slices.Max), closingRadius, slices.Min)
+	width, height := getSize(source)
+	result := resize(closed, width, height)
+	for y := range height {
+		row := getRow(result, y)
+		for x, value := range getRow(source, y) {
+			background := int(row[x])
+			darkness := max(background-int(value), 0) * white / max(background, minBackground)
+			row[x] = uint8(white - darkness) //nolint:gosec // darkness is between 0 and white.
+		}
+	}
+	return result
+}
+
+// stretchContrast makes the darkest ink within about windowSize pixels black,
+// so that faded lines survive Tesseract's single threshold beside bold ones.
+func stretchContrast(source *image.Gray, windowSize int) *image.Gray {
+	const (
+		windowRadius = 2
+		// Fainter marks than this are paper texture or print from the other side.
+		minInkDarkness = 70
+	)
+	darkness := mapPixels(source, func(value uint8) uint8 { return white - value })
+	blocks := shrinkToBrightest(darkness, max(windowSize/(2*windowRadius), 1))
+	width, height := getSize(source)
+	result := resize(blur(filterBothAxes(blocks, windowRadius, slices.Max), 1), width, height)
+	for index, inkDarkness := range result.Pix {
+		stretched := int(darkness.Pix[index]) * white / max(int(inkDarkness), minInkDarkness)
+		result.Pix[index] = uint8(white - min(stretched, white)) //nolint:gosec // The value is between 0 and white.
+	}
+	return result
+}
+
+func mapPixels(source *image.Gray, transform func(value uint8) uint8) *image.Gray {
+	result := newGray(getSize(source))
+	for y := range source.Rect.Dy() {
+		row := getRow(result, y)
+		for x, value := range getRow(source, y) {
+			row[x] = transform(value)
+		}
+	}
+	return result
+}
+
+// eraseRules whitens horizontal and vertical runs of ink of at least minLength pixels:
+// table borders, underlines and paper edges, which Tesseract reads as characters.
+func eraseRules(source *image.Gray, minLength int) *image.Gray {
+	const maxInkValue = 200
+	width, height := getSize(source)
+	result := newGray(width, height)
+	copy(result.Pix, source.Pix)
+	eraseRuns := func(start, step, count int) {
+		runLength := 0
+		for index := 0; index <= count; index++ {
+			if index < count && source.Pix[start+index*step] <= maxInkValue {
+				runLength++
+				continue
+			}
+			for offset := 1; runLength >= minLength && offset <= runLength; offset++ {
+				result.Pix[start+(index-offset)*step] = white
+			}
+			runLength = 0
+		}
+	}
+	for y := range height {
+		eraseRuns(y*width, 1, width)
+	}
+	for x := range width {
+		eraseRuns(x, width, height)
+	}
+	return result
+}
