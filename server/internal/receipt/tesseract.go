@@ -37,6 +37,12 @@ type recognition struct {
 	confidentWordCount int
 }
 
+// isLegible separates upright text, of which about half the words are confident, from text that is upside down.
+func (r recognition) isLegible() bool {
+	const minConfidentShare = 0.25
+	return float64(r.confidentWordCount) > minConfidentShare*float64(r.wordCount)
+}
+
 // findTesseract returns the path of a tesseract program that has the English data.
 func findTesseract() (string, error) {
 	path, err := exec.LookPath("tesseract")
@@ -64,7 +70,15 @@ func runTesseract(ctx context.Context, path string, page *image.Gray) (recogniti
 	command.Stdin = bytes.NewReader(encodePGM(page))
 	var stdout, stderr bytes.Buffer
 	command.Stdout, command.Stderr = &stdout, &stderr
-	if err := command.Run(); err != nil {
+	err := command.Start()
+	if err == nil {
+		lowerPriority(command.Process)
+		err = command.Wait()
+	}
+	if err != nil && ctx.Err() != nil {
+		return recognition{}, ctx.Err()
+	}
+	if err != nil {
 		return recognition{}, fmt.Errorf("run %s: %w: %s", path, err, bytes.TrimSpace(stderr.Bytes()))
 	}
 	return parseTSV(stdout.String()), nil

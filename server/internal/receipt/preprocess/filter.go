@@ -50,20 +50,18 @@ func filterRowsAndTranspose(source *image.Gray, radius int, filter func(window [
 // flattenLighting divides source by its background, so that paper is white in light and in shadow.
 // A dark area wider than about maxStrokeWidth counts as background, which also turns the table white.
 func flattenLighting(source *image.Gray, maxStrokeWidth int) *image.Gray {
-	const (
-		closingRadius = 3
-		// Dividing by a darker background than this would amplify noise into shapes.
-		minBackground = 40
-	)
-	blocks := shrinkToBrightest(source, max(maxStrokeWidth/(2*closingRadius), 1))
+	const closingRadius, smoothingFactor, noiseFloor = 3, 2, 3
+	blocks := shrinkToBrightest(shrink(source, smoothingFactor), max(maxStrokeWidth/(2*closingRadius*smoothingFactor), 1))
 	closed := filterBothAxes(filterBothAxes(blocks, closingRadius, slices.Max), closingRadius, slices.Min)
+	// Dividing by a background much darker than the paper would amplify the table's texture into shapes.
+	minBackground := max(int(slices.Max(closed.Pix))*3/5, 1)
 	width, height := getSize(source)
 	result := resize(closed, width, height)
 	for y := range height {
 		row := getRow(result, y)
 		for x, value := range getRow(source, y) {
 			background := int(row[x])
-			darkness := max(background-int(value), 0) * white / max(background, minBackground)
+			darkness := max(background-int(value)-noiseFloor, 0) * white / max(background, minBackground)
 			row[x] = uint8(white - darkness) //nolint:gosec // darkness is between 0 and white.
 		}
 	}

@@ -28,11 +28,35 @@ type glyph struct {
 	size float64
 	// direction is the angle in radians of the line to the nearest similar glyph.
 	direction float64
+	// isInsideWord means that it has neighbours on opposite sides, which marks on a table rarely have.
+	isInsideWord bool
 }
 
-// findGlyphs returns the character shapes in an evenly lit image.
+// inkThresholds suit bold, ordinary and faded print.
+var inkThresholds = []uint8{165, 205, 232, 245}
+
+// findGlyphs returns the character shapes in an evenly lit image, at the threshold that shows the most words.
+// Weighting by size ranks whole characters above both their fragments and merged groups of them.
 func findGlyphs(flattened *image.Gray) []glyph {
-	const maxInkValue = 190
+	var bestGlyphs []glyph
+	bestScore := 0.0
+	for _, threshold := range inkThresholds {
+		glyphs, score := findGlyphsAtThreshold(flattened, threshold), 0.0
+		for _, g := range selectWordGlyphs(glyphs) {
+			score += g.size * math.Sqrt(g.size)
+		}
+		if score > bestScore {
+			bestGlyphs, bestScore = glyphs, score
+		}
+	}
+	return bestGlyphs
+}
+
+func selectWordGlyphs(glyphs []glyph) []glyph {
+	return slices.DeleteFunc(slices.Clone(glyphs), func(g glyph) bool { return !g.isInsideWord })
+}
+
+func findGlyphsAtThreshold(flattened *image.Gray, maxInkValue uint8) []glyph {
 	isInk := make([]bool, len(flattened.Pix))
 	for index, value := range flattened.Pix {
 		isInk[index] = value <= maxInkValue
@@ -81,28 +105,41 @@ func isCharacterShaped(bounds image.Rectangle, area int) bool {
 
 // keepGlyphsWithNeighbours keeps the shapes that stand beside one of a similar size, as letters in a word do.
 func keepGlyphsWithNeighbours(shapes []glyph) []glyph {
-	const maxSizeRatio, maxDistanceInSizes = 1.5, 1.3
-	compareTop := func(shape glyph, y float64) int { return cmp.Compare(shape.centre.y, y) }
-	slices.SortFunc(shapes, func(a, b glyph) int { return compareTop(a, b.centre.y) })
-
+	const maxBend = 15 * degree
+	slices.SortFunc(shapes, func(a, b glyph) int { return cmp.Compare(a.centre.y, b.centre.y) })
 	var glyphs []glyph
-	for index, shape := range shapes {
-		maxDistance := maxDistanceInSizes * shape.size
-		nearestDistance := maxDistance
-		first, _ := slices.BinarySearchFunc(shapes, shape.centre.y-maxDistance, compareTop)
-		for otherIndex := first; otherIndex < len(shapes) && shapes[otherIndex].centre.y <= shape.centre.y+maxDistance; otherIndex++ {
-			other := shapes[otherIndex]
-			if otherIndex == index || other.size > shape.size*maxSizeRatio || shape.size > other.size*maxSizeRatio {
-				continue
-			}
-			deltaX, deltaY := other.centre.x-shape.centre.x, other.centre.y-shape.centre.y
-			if distance := math.Hypot(deltaX, deltaY); distance < nearestDistance {
-				nearestDistance, shape.direction = distance, math.Atan2(deltaY, deltaX)
-			}
+	for _, shape := range shapes {
+		offsets := findNeighbourOffsets(shape, shapes)
+		if len(offsets) == 0 {
+			continue
 		}
-		if nearestDistance < maxDistance {
-			glyphs = append(glyphs, shape)
-		}
+		nearest := slices.MinFunc(offsets, func(a, b point) int { return cmp.Compare(math.Hypot(a.x, a.y), math.Hypot(b.x, b.y)) })
+		shape.direction = math.Atan2(nearest.y, nearest.x)
+		shape.isInsideWord = slices.ContainsFunc(offsets, func(offset point) bool {
+			return math.Cos(math.Atan2(offset.y, offset.x)-shape.direction) < -math.Cos(maxBend)
+		})
+		glyphs = append(glyphs, shape)
 	}
 	return glyphs
+}
+
+// findNeighbourOffsets returns the vectors from shape to the similar shapes near it. shapes is sorted by y.
+func findNeighbourOffsets(shape glyph, shapes []glyph) []point {
+	const maxSizeRatio, maxDistanceInSizes = 1.45, 1.3
+	maxDistance := maxDistanceInSizes * shape.size
+	first, _ := slices.BinarySearchFunc(shapes, shape.centre.y-maxDistance, func(other glyph, y float64) int {
+		return cmp.Compare(other.centre.y, y)
+	})
+	var offsets []point
+	for _, other := range shapes[first:] {
+		offset := point{other.centre.x - shape.centre.x, other.centre.y - shape.centre.y}
+		if offset.y > maxDistance {
+			break
+		}
+		isSimilar := other.size <= shape.size*maxSizeRatio && shape.size <= other.size*maxSizeRatio
+		if isSimilar && offset != (point{}) && math.Abs(offset.x) <= maxDistance && math.Hypot(offset.x, offset.y) <= maxDistance {
+			offsets = append(offsets, offset)
+		}
+	}
+	return offsets
 }

@@ -16,18 +16,24 @@ type layout struct {
 	topLeft, bottomRight point
 }
 
+// measureLayout needs at least one glyph inside a word.
 func measureLayout(glyphs []glyph) layout {
-	const minSizeRatio, maxSizeRatio, marginInGlyphs = 0.6, 3, 2.5
-	glyphHeight := measureGlyphHeight(glyphs)
+	const minSizeRatio, maxSizeRatio, maxDeviation = 0.65, 3, 20 * degree
+	// The margin takes in the ends of lines whose characters touch or have faded.
+	const marginInGlyphs = 4
+	glyphHeight := measureGlyphHeight(selectWordGlyphs(glyphs))
 	glyphs = slices.DeleteFunc(slices.Clone(glyphs), func(g glyph) bool {
 		return g.size < minSizeRatio*glyphHeight || g.size > maxSizeRatio*glyphHeight
 	})
-	angle := refineAngle(glyphs, estimateAngle(glyphs), glyphHeight)
+	angle := refineAngle(glyphs, estimateAngle(selectWordGlyphs(glyphs)), glyphHeight)
 
 	sin, cos := math.Sincos(-angle)
 	topLeft, bottomRight := point{math.Inf(1), math.Inf(1)}, point{math.Inf(-1), math.Inf(-1)}
 	margin := marginInGlyphs * glyphHeight
 	for _, g := range glyphs {
+		if isAlongLine := math.Abs(math.Sin(g.direction-angle)) < math.Sin(maxDeviation); !isAlongLine && !g.isInsideWord {
+			continue
+		}
 		centre := g.centre.rotate(sin, cos)
 		topLeft = point{min(topLeft.x, centre.x-margin), min(topLeft.y, centre.y-margin)}
 		bottomRight = point{max(bottomRight.x, centre.x+margin), max(bottomRight.y, centre.y+margin)}

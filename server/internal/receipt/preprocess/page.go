@@ -21,7 +21,7 @@ const (
 	maxPageSide = 16_000
 	// maxAnalysisPixels is the size to which a photo is shrunk for finding its text.
 	maxAnalysisPixels = 4_200_000
-	minGlyphCount     = 12
+	minWordGlyphCount = 6
 )
 
 // ErrNoText reports a photo with nothing shaped like text.
@@ -43,7 +43,7 @@ type Variant struct {
 
 // FindPage decodes a JPEG and returns its text area. It checks ctx between steps.
 func FindPage(ctx context.Context, jpeg []byte) (Page, error) {
-	const analysisBlur, analysisStrokeWidth = 0.6, 36
+	const analysisBlur, analysisStrokeWidth = 0.8, 36
 	photo, err := decodeGray(ctx, jpeg)
 	if err != nil {
 		return Page{}, err
@@ -53,27 +53,44 @@ func FindPage(ctx context.Context, jpeg []byte) (Page, error) {
 	width, height := getSize(photo)
 	analysisFactor := int(math.Ceil(math.Sqrt(float64(width*height) / maxAnalysisPixels)))
 	glyphs := findGlyphs(flattenLighting(blur(shrink(photo, analysisFactor), analysisBlur), analysisStrokeWidth))
-	if len(glyphs) < minGlyphCount {
+	if len(selectWordGlyphs(glyphs)) < minWordGlyphCount {
 		return Page{}, ErrNoText
 	}
 	if err := ctx.Err(); err != nil {
 		return Page{}, err
 	}
-	cropped := cropText(photo, measureLayout(glyphs), float64(analysisFactor))
-	return Page{pixels: flattenLighting(cropped, pageGlyphHeight)}, nil
+	return Page{pixels: cropText(photo, measureLayout(glyphs), float64(analysisFactor))}, nil
 }
 
-// cropText crops, levels and scales in one interpolation. text was measured on photo shrunk by analysisFactor.
+// cropText crops, levels and scales in one interpolation, then evens out the lighting.
+// text was measured on photo shrunk by analysisFactor.
 func cropText(photo *image.Gray, text layout, analysisFactor float64) *image.Gray {
 	width, height := text.bottomRight.x-text.topLeft.x, text.bottomRight.y-text.topLeft.y
 	scale := min(pageGlyphHeight/text.glyphHeight, math.Sqrt(maxPagePixels/(width*height)), maxPageSide/max(width, height))
 	// Interpolation alone would skip pixels when it reduces by 2 or more.
 	shrinkFactor := max(int(analysisFactor/scale), 1)
 	sourceScale := analysisFactor / float64(shrinkFactor)
+	source := shrink(photo, shrinkFactor)
 	sin, cos := math.Sincos(text.angle)
-	return resample(shrink(photo, shrinkFactor), int(width*scale), int(height*scale), func(x, y float64) point {
+	locate := func(x, y float64) point {
 		return point{(text.topLeft.x + x/scale) * sourceScale, (text.topLeft.y + y/scale) * sourceScale}.rotate(sin, cos)
-	})
+	}
+	page := flattenLighting(resample(source, int(width*scale), int(height*scale), locate), pageGlyphHeight)
+	whitenOutside(page, source.Rect, locate)
+	return page
+}
+
+// whitenOutside clears the pixels of page that lie beyond the edge of the photo.
+func whitenOutside(page *image.Gray, photoBounds image.Rectangle, locate func(x, y float64) point) {
+	for y := range page.Rect.Dy() {
+		row := getRow(page, y)
+		for x := range row {
+			position := locate(float64(x)+0.5, float64(y)+0.5)
+			if !image.Pt(int(position.x), int(position.y)).In(photoBounds) {
+				row[x] = white
+			}
+		}
+	}
 }
 
 // Rotate180 returns the page turned upside down.

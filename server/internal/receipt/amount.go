@@ -1,0 +1,110 @@
+package receipt
+
+import "slices"
+
+const (
+	// A label that repeats on the same amount, as on an EFTPOS slip, adds less than the first one.
+	repeatedRoleFactor    = 0.4
+	cashMinusChangeWeight = 4
+	// unprintedAmountFactor applies to a computed amount that appears nowhere, since one misread digit spoils it.
+	unprintedAmountFactor = 0.5
+	subtotalPlusTaxWeight = 2
+	gstShareWeight        = 2
+	// GST is one eleventh of a price that includes it.
+	gstDivisor = 11
+)
+
+var (
+	totalRoles   = []role{roleTotal, roleFinalTotal, roleDue}
+	settledRoles = []role{roleTotal, roleFinalTotal, roleDue, roleCardPayment}
+	taxPattern   = compileWords(taxWords)
+)
+
+// scoreAmounts returns the evidence in text that each amount is what the driver paid.
+func scoreAmounts(text string) scores[cents] {
+	entries := parseEntries(text)
+	reclassifyIncludedTax(entries)
+	amountScores := scoreLabels(entries)
+	addTaxEvidence(amountScores, entries)
+	addCashEvidence(amountScores, entries)
+	applyAdjustments(amountScores, entries)
+	// A paid invoice has a "Balance due" of 0.00.
+	delete(amountScores, 0)
+	return amountScores
+}
+
+// reclassifyIncludedTax finds the lines such as "Total includes GST 7.49" that give the tax and not the total.
+func reclassifyIncludedTax(entries []entry) {
+	const minTotalToTaxRatio = 10
+	for index, candidate := range entries {
+		if candidate.role != roleTotal || !taxPattern.MatchString(candidate.label) {
+			continue
+		}
+		isTax := slices.ContainsFunc(entries, func(other entry) bool {
+			isMuchLargerTotal := slices.Contains(settledRoles, other.role) && other.amount >= minTotalToTaxRatio*candidate.amount
+			return isMuchLargerTotal || (other.role != roleCashPayment && isGSTOf(candidate.amount, other.amount))
+		})
+		if isTax {
+			entries[index].role, entries[index].weight = roleTax, 0
+		}
+	}
+}
+
+func isGSTOf(tax, total cents) bool {
+	return tax > 0 && getDistance(tax*gstDivisor, total) < gstDivisor
+}
+
+func getDistance(a, b cents) cents {
+	return max(a-b, b-a)
+}
+
+func scoreLabels(entries []entry) scores[cents] {
+	amountScores := scores[cents]{}
+	for index, current := range entries {
+		weight := current.weight
+		if slices.ContainsFunc(entries[:index], func(e entry) bool { return e.amount == current.amount && e.role == current.role }) {
+			weight *= repeatedRoleFactor
+		}
+		if weight > 0 {
+			amountScores[current.amount] += weight
+		}
+	}
+	return amountScores
+}
+
+// addTaxEvidence favours the printed amounts that agree with the printed tax.
+func addTaxEvidence(amountScores scores[cents], entries []entry) {
+	taxes, subtotals := selectAmounts(entries, roleTax), selectAmounts(entries, roleSubtotal)
+	for amount := range amountScores {
+		if slices.ContainsFunc(taxes, func(tax cents) bool { return tax > 0 && slices.Contains(subtotals, amount-tax) }) {
+			amountScores[amount] += subtotalPlusTaxWeight
+		}
+		if slices.ContainsFunc(taxes, func(tax cents) bool { return isGSTOf(tax, amount) }) {
+			amountScores[amount] += gstShareWeight
+		}
+	}
+}
+
+// addCashEvidence favours the cash tendered minus the change, and rules out the cash tendered itself.
+func addCashEvidence(amountScores scores[cents], entries []entry) {
+	totals := selectAmounts(entries, totalRoles...)
+	for _, change := range selectAmounts(entries, roleChange) {
+		for _, tendered := range selectAmounts(entries, roleCashPayment) {
+			if tendered <= change {
+				continue
+			}
+			weight := float64(cashMinusChangeWeight)
+			if amountScores[tendered-change] == 0 && !slices.ContainsFunc(totals, func(total cents) bool { return roundToFiveCents(total) == tendered-change }) {
+				weight *= unprintedAmountFactor
+			}
+			amountScores[tendered-change] += weight
+			if change > 0 && !slices.Contains(totals, tendered) {
+				delete(amountScores, tendered)
+			}
+		}
+	}
+}
+
+func roundToFiveCents(amount cents) cents {
+	return (amount + 2) / 5 * 5
+}

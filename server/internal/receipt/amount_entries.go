@@ -1,0 +1,109 @@
+package receipt
+
+import (
+	"regexp"
+	"slices"
+	"strconv"
+	"strings"
+)
+
+// cents is an amount of money without its sign, since tills print payments and change with either sign.
+type cents int64
+
+// maxAmount is far above any car expense. Larger numbers are references or odometer readings.
+const maxAmount cents = 99_999_99
+
+// entry is one amount printed on a receipt.
+type entry struct {
+	amount cents
+	label  string
+	role   role
+	weight float64
+}
+
+var (
+	// numberPattern takes a whole run of digits and separators, so that no part of a date or a unit price passes as money.
+	numberPattern = regexp.MustCompile(`(\$ ?)?\d+(?:(?:[.,:/]|\.,|,\.)\d+| [.,] ?\d\d\b|[.,] \d\d\b)*`)
+	moneyPattern  = regexp.MustCompile(`^\$?(\d{1,3}(?:,\d{3})+|\d+)[.,]{1,2}(\d\d)$|^\$(\d{1,3}(?:,\d{3})+|\d+)$`)
+	// unitPattern follows a quantity, a rate or a time of day.
+	unitPattern = regexp.MustCompile(`(?i)^ ?(%|/ ?(l|k|min)|(l|lt|ltrs?|litres?|kwh?|km|c|cpl|hrs?|mins?|am|pm|per)\b)`)
+	// lostPointPattern matches a line that ends in an amount whose decimal point was read as a space, a dash or a colon.
+	lostPointPattern = regexp.MustCompile(`(?i)^(\D*(?:total|cash|change)\D*(?:\d+ ?%\D*)?\d+)[ :-](\d\d\W*)$`)
+)
+
+// parseEntries returns the amounts in text, in order, each classified by the words before it.
+func parseEntries(text string) []entry {
+	var entries []entry
+	heading := ""
+	for line := range strings.Lines(text) {
+		lineEntries := parseLine(lostPointPattern.ReplaceAllString(strings.TrimSpace(line), "$1.$2"), heading)
+		entries = append(entries, lineEntries...)
+		heading = ""
+		if len(lineEntries) == 0 {
+			heading = normalizeLabel(line)
+		}
+	}
+	return entries
+}
+
+// parseLine returns the amounts on one line. An amount that stands alone takes heading, the line above, as its label.
+func parseLine(line, heading string) []entry {
+	var entries []entry
+	labelStart := 0
+	for _, match := range numberPattern.FindAllStringIndex(line, -1) {
+		amount, isMoney := parseMoney(line[match[0]:match[1]])
+		if isMoney && !unitPattern.MatchString(line[match[1]:]) {
+			entries = append(entries, entry{amount: amount, label: normalizeLabel(line[labelStart:match[0]])})
+			labelStart = match[1]
+		}
+	}
+	if len(entries) == 1 && isBlankLabel(entries[0].label) {
+		entries[0].label = heading
+	}
+	moveLabelToSumColumn(entries)
+	for index := range entries {
+		entries[index].role, entries[index].weight = classifyLabel(entries[index].label)
+	}
+	return entries
+}
+
+// isBlankLabel allows for a currency code and stray marks.
+func isBlankLabel(label string) bool {
+	return label == "aud" || len(label) <= 2
+}
+
+// moveLabelToSumColumn handles a table row such as "Total 450.00 45.00 495.00", whose label belongs to the last column.
+// A row whose last column is not its largest, such as "Total 450.00 45.00" in a tax summary, holds no total at all.
+func moveLabelToSumColumn(row []entry) {
+	if len(row) < 2 || slices.ContainsFunc(row[1:], func(e entry) bool { return !isBlankLabel(e.label) }) {
+		return
+	}
+	first, last := &row[0], &row[len(row)-1]
+	if last.amount >= first.amount {
+		last.label = first.label
+	}
+	first.label = ""
+}
+
+func parseMoney(number string) (cents, bool) {
+	match := moneyPattern.FindStringSubmatch(strings.ReplaceAll(number, " ", ""))
+	if match == nil {
+		return 0, false
+	}
+	digits := match[1] + match[2]
+	if wholeDollars := match[3]; wholeDollars != "" {
+		digits = wholeDollars + "00"
+	}
+	amount, err := strconv.ParseInt(strings.ReplaceAll(digits, ",", ""), 10, 64)
+	return cents(amount), err == nil && cents(amount) <= maxAmount
+}
+
+func selectAmounts(entries []entry, roles ...role) []cents {
+	var amounts []cents
+	for _, e := range entries {
+		if slices.Contains(roles, e.role) && !slices.Contains(amounts, e.amount) {
+			amounts = append(amounts, e.amount)
+		}
+	}
+	return amounts
+}
