@@ -1,0 +1,90 @@
+package main
+
+import (
+	"net"
+	"net/http"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
+
+	"novalane/server/dev/fake"
+	"novalane/server/internal/bootstrap"
+	"novalane/server/internal/model"
+	"novalane/server/internal/provider"
+)
+
+// controls serves the /dev routes, through which tests and the preview operate the fakes.
+type controls struct {
+	application *bootstrap.Application
+	clock       *fake.Clock
+	mailer      *fake.Mailer
+	reader      *fake.StallableReader
+}
+
+func (controls *controls) register() {
+	group := controls.application.Router.Group("/dev", requireLoopback)
+	group.POST("/providers", controls.createProvider)
+	group.GET("/mail", controls.listMail)
+	group.PUT("/clock", controls.setClock)
+	group.PUT("/receipt-reader", controls.setReceiptReader)
+}
+
+func requireLoopback(c *gin.Context) {
+	if !net.ParseIP(c.RemoteIP()).IsLoopback() {
+		c.AbortWithStatus(http.StatusNotFound)
+	}
+}
+
+func (controls *controls) createProvider(c *gin.Context) {
+	body := struct {
+		Name       string         `json:"name"`
+		StaffEmail string         `json:"staff_email"`
+		Features   model.Features `json:"features"`
+		TimeZone   string         `json:"time_zone"`
+	}{
+		Name:       "Example Leasing",
+		StaffEmail: "staff-" + uuid.NewString() + "@example.com",
+		Features:   append(model.Features{}, model.AllFeatures...),
+		TimeZone:   provider.DefaultTimeZone,
+	}
+	if c.BindJSON(&body) != nil {
+		return
+	}
+	created, feedKey, err := controls.application.Services.Providers.Create(c.Request.Context(), provider.CreateInput(body))
+	if err != nil {
+		c.String(http.StatusUnprocessableEntity, err.Error())
+		return
+	}
+	c.JSON(http.StatusCreated, gin.H{"provider_id": created.ID, "feed_key": feedKey, "staff_email": body.StaffEmail})
+}
+
+func (controls *controls) listMail(c *gin.Context) {
+	c.JSON(http.StatusOK, gin.H{"items": controls.mailer.ListMail(c.Query("to"))})
+}
+
+func (controls *controls) setClock(c *gin.Context) {
+	var body struct {
+		Now *time.Time `json:"now"`
+	}
+	if c.BindJSON(&body) != nil {
+		return
+	}
+	if body.Now == nil {
+		controls.clock.Reset()
+	} else {
+		controls.clock.Set(*body.Now)
+	}
+	c.Status(http.StatusNoContent)
+}
+
+func (controls *controls) setReceiptReader(c *gin.Context) {
+	var body struct {
+		IsStalled bool `json:"is_stalled"`
+	}
+	if c.BindJSON(&body) != nil {
+		return
+	}
+	controls.reader.IsStalled.Store(body.IsStalled)
+	c.Status(http.StatusNoContent)
+}

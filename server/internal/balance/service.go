@@ -1,0 +1,16 @@
+// Package balance computes the available balance and its forecast.
+package balance
+
+import (
+	"gorm.io/gorm"
+
+	"novalane/server/internal/clock"
+
+)
+
+// Service reads balances.
+type Service struct {
+	DB *gorm.DB
+	Clock clock.Clock
+
+}

@@ -1,0 +1,90 @@
+// Package bootstrap wires the server together for the production and dev entry points.
+package bootstrap
+
+import (
+	"log/slog"
+
+	"github.com/gin-gonic/gin"
+	"gorm.io/gorm"
+
+	"novalane/server/internal/auth"
+	"novalane/server/internal/balance"
+	"novalane/server/internal/budget"
+	"novalane/server/internal/budgetrequest"
+	"novalane/server/internal/claim"
+	"novalane/server/internal/clock"
+	"novalane/server/internal/config"
+	"novalane/server/internal/console"
+	"novalane/server/internal/domain"
+	"novalane/server/internal/feed"
+	"novalane/server/internal/httpapi"
+	"novalane/server/internal/lease"
+	"novalane/server/internal/mail"
+	"novalane/server/internal/media"
+	"novalane/server/internal/notification"
+	"novalane/server/internal/odometer"
+	"novalane/server/internal/provider"
+	"novalane/server/internal/receipt"
+	"novalane/server/internal/statement"
+)
+
+// Adapters holds what an entry point hands in.
+type Adapters struct {
+	DB            *gorm.DB
+	Clock         clock.Clock
+	Logger        *slog.Logger
+	Mailer        mail.Sender
+	ReceiptReader receipt.Reader
+	// Middleware runs before every route.
+	Middleware []gin.HandlerFunc
+}
+
+// Application is one server instance.
+type Application struct {
+	Router   *gin.Engine
+	Services domain.Services
+	logger   *slog.Logger
+}
+
+// NewApplication builds the services and routes. It starts nothing.
+func NewApplication(settings config.Server, adapters Adapters) (*Application, error) {
+	services, err := newServices(settings, adapters)
+	if err != nil {
+		return nil, err
+	}
+	router, err := newRouter(settings, adapters)
+	if err != nil {
+		return nil, err
+	}
+	if err := httpapi.Register(router, &httpapi.Handlers{Services: services, DB: adapters.DB, Clock: adapters.Clock}); err != nil {
+		return nil, err
+	}
+	err = console.Register(router, console.Dependencies{
+		Services: services, DB: adapters.DB, Clock: adapters.Clock, Logger: adapters.Logger, PublicURL: settings.PublicURL,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return &Application{Router: router, Services: services, logger: adapters.Logger}, nil
+}
+
+func newServices(settings config.Server, adapters Adapters) (domain.Services, error) {
+	mediaStore, err := media.NewStore(settings.MediaDir)
+	if err != nil {
+		return domain.Services{}, err
+	}
+	db, serverClock := adapters.DB, adapters.Clock
+	return domain.Services{
+		Auth:           &auth.Service{DB: db, Clock: serverClock, Mailer: adapters.Mailer, Secret: []byte(settings.SessionSecret)},
+		Balances:       &balance.Service{DB: db, Clock: serverClock},
+		BudgetRequests: &budgetrequest.Service{DB: db, Clock: serverClock},
+		Budgets:        &budget.Service{DB: db, Clock: serverClock},
+		Claims:         &claim.Service{DB: db, Clock: serverClock, Media: mediaStore, Reader: adapters.ReceiptReader},
+		Feed:           &feed.Service{DB: db, Clock: serverClock, Media: mediaStore},
+		Leases:         &lease.Service{DB: db, Clock: serverClock},
+		Notifications:  &notification.Service{DB: db, Clock: serverClock},
+		Odometer:       &odometer.Service{DB: db, Clock: serverClock},
+		Providers:      &provider.Service{DB: db, Clock: serverClock},
+		Statements:     &statement.Service{DB: db, Clock: serverClock, Media: mediaStore},
+	}, nil
+}

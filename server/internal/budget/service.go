@@ -1,0 +1,16 @@
+// Package budget computes spending against budgets and raises over-budget alerts.
+package budget
+
+import (
+	"gorm.io/gorm"
+
+	"novalane/server/internal/clock"
+
+)
+
+// Service reads budget categories and their transactions.
+type Service struct {
+	DB *gorm.DB
+	Clock clock.Clock
+
+}
