@@ -5,13 +5,13 @@ import (
 	"gorm.io/gorm"
 
 	"novalane/server/internal/clock"
-"novalane/server/internal/mail"
+	"novalane/server/internal/mail"
 )
 
 // Service issues and checks sessions.
 type Service struct {
-	DB *gorm.DB
-	Clock clock.Clock
-Mailer mail.Sender
-Secret []byte
+	DB     *gorm.DB
+	Clock  clock.Clock
+	Mailer mail.Sender
+	Secret []byte
 }

@@ -5,14 +5,14 @@ import (
 	"gorm.io/gorm"
 
 	"novalane/server/internal/clock"
-"novalane/server/internal/media"
-"novalane/server/internal/receipt"
+	"novalane/server/internal/media"
+	"novalane/server/internal/receipt"
 )
 
 // Service creates and decides claims.
 type Service struct {
-	DB *gorm.DB
-	Clock clock.Clock
-Media *media.Store
-Reader receipt.Reader
+	DB     *gorm.DB
+	Clock  clock.Clock
+	Media  *media.Store
+	Reader receipt.Reader
 }

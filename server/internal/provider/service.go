@@ -5,12 +5,10 @@ import (
 	"gorm.io/gorm"
 
 	"novalane/server/internal/clock"
-
 )
 
 // Service reads and writes providers.
 type Service struct {
-	DB *gorm.DB
+	DB    *gorm.DB
 	Clock clock.Clock
-
 }

@@ -5,12 +5,12 @@ import (
 	"gorm.io/gorm"
 
 	"novalane/server/internal/clock"
-"novalane/server/internal/media"
+	"novalane/server/internal/media"
 )
 
 // Service reads and writes statements.
 type Service struct {
-	DB *gorm.DB
+	DB    *gorm.DB
 	Clock clock.Clock
-Media *media.Store
+	Media *media.Store
 }
