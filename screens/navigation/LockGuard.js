@@ -1,0 +1,67 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getAdapters } from '../../adapters/registry';
+import { usePrefsQuery, useSetPrefMutation } from '../../services/prefs.service';
+import { useLockStore } from '../../stores/lock.store';
+import { useIsOnline } from '../../stores/network.store';
+import LockSetupScreen from '../auth/LockSetupScreen';
+import UnlockScreen from '../auth/UnlockScreen';
+
+/** Copies `setting` to the server's lock_enabled, which presets Lock setup on the next phone. */
+function useLockSettingMirror(setting) {
+  const isOnline = useIsOnline();
+  const { mutate: setPref } = useSetPrefMutation();
+  const hasPrefs = usePrefsQuery().data !== undefined;
+
+  useEffect(() => {
+    if (setting && isOnline && hasPrefs) setPref({ name: 'lock_enabled', isOn: setting === 'on' });
+  }, [setting, isOnline, hasPrefs, setPref]);
+}
+
+function useAppSwitcherProtection(isEnabled) {
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const { system } = getAdapters();
+    system.setHiddenInAppSwitcher(true);
+    return () => {
+      system.setHiddenInAppSwitcher(false);
+    };
+  }, [isEnabled]);
+}
+
+/**
+ * Shows Lock setup once, then Unlock whenever the app is locked. `children` mount at the first
+ * unlock and stay mounted, hidden, through later locks, so that a form keeps its values.
+ */
+export default function LockGuard({ children }) {
+  const { setting, isLocked } = useLockStore();
+  const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isLocked);
+  if (!isLocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
+
+  useLockSettingMirror(setting);
+  useAppSwitcherProtection(setting === 'on');
+
+  if (setting === null) return <LockSetupScreen />;
+  return (
+    <>
+      <View
+        aria-hidden={isLocked}
+        collapsable={false}
+        style={[styles.content, isLocked && styles.hidden]}
+      >
+        {hasBeenUnlocked && children}
+      </View>
+      {isLocked && (
+        <View style={StyleSheet.absoluteFill}>
+          <UnlockScreen />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

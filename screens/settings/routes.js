@@ -1,0 +1,3 @@
+import SettingsScreen from './SettingsScreen';
+
+export const routes = [{ name: 'Settings', component: SettingsScreen, tabIcon: 'settings' }];

@@ -1,0 +1,29 @@
+import { getAdapters } from '../adapters/registry';
+import { deleteSelectedLease, restoreSelectedLease } from '../stores/lease.store';
+import { closeQueryCache, deleteQueryCache, openQueryCache } from './queryCache';
+
+// Everything that the phone keeps for one driver is opened, closed and deleted here.
+
+/** Loads what is saved for `driverId`. It finishes before the session's token is in the store. */
+export async function openDriverData(driverId) {
+  await Promise.all([openQueryCache(driverId), restoreSelectedLease(driverId)]);
+}
+
+/** Stops background work and empties memory. What is saved stays. */
+export function closeDriverData() {
+  closeQueryCache();
+}
+
+/** Deletes the copies of what the server holds. Runs whenever a session ends. */
+export async function deleteDownloadedData(driverId) {
+  await Promise.all([
+    deleteQueryCache(),
+    deleteSelectedLease(driverId),
+    getAdapters().documentFiles.deleteAll(driverId),
+  ]);
+}
+
+/** Deletes what has not reached the server. Runs only when the driver chooses to sign out. */
+export async function deleteUnsentData(driverId) {
+  await getAdapters().photoFiles.deleteAll(driverId);
+}

@@ -1,0 +1,70 @@
+import { getAdapters } from '../adapters/registry';
+import { SESSION_KEY } from '../constants/storageKeys';
+import { deleteLockSetting, resetLock, restoreLock } from '../stores/lock.store';
+import { SIGNED_OUT_STATE, useSessionStore } from '../stores/session.store';
+import {
+  closeDriverData,
+  deleteDownloadedData,
+  deleteUnsentData,
+  openDriverData,
+} from './driverData';
+import { revokePendingTokens, scheduleRevocation } from './revocation';
+
+/** @typedef {import('./api-types').components['schemas']['Session']} Session */
+
+/** @param {Session} session */
+async function activateSession({ token, driver_id: driverId }, { isNewSignIn }) {
+  await Promise.all([openDriverData(driverId), restoreLock(driverId, { isNewSignIn })]);
+  useSessionStore.setState({ token, driverId, wasExpired: false });
+}
+
+/** Resumes the saved session, if there is one, without a request. */
+export async function restoreSession() {
+  const savedSession = await getAdapters().secureStore.getItem(SESSION_KEY);
+  if (savedSession) await activateSession(JSON.parse(savedSession), { isNewSignIn: false });
+}
+
+/** @param {Session} session The reply to a sign-in. */
+export async function beginSession(session) {
+  await getAdapters().secureStore.setItem(SESSION_KEY, JSON.stringify(session));
+  await activateSession(session, { isNewSignIn: true });
+}
+
+/** Drops the session from memory and leaves it saved. */
+export function unloadSession({ wasExpired = false } = {}) {
+  useSessionStore.setState({ ...SIGNED_OUT_STATE, wasExpired });
+  closeDriverData();
+  resetLock();
+}
+
+async function endSession({ wasExpired }) {
+  const { secureStore, pushGateway } = getAdapters();
+  const deletion = deleteDownloadedData(useSessionStore.getState().driverId);
+  unloadSession({ wasExpired });
+  await Promise.all([deletion, secureStore.removeItem(SESSION_KEY), pushGateway.dismissAll()]);
+}
+
+/** Returns to sign-in after a 401. Unsent claims and readings wait for the same driver. */
+export async function expireSession() {
+  if (useSessionStore.getState().token) await endSession({ wasExpired: true });
+}
+
+async function revokeSession() {
+  await scheduleRevocation(useSessionStore.getState().token);
+  await endSession({ wasExpired: false });
+  revokePendingTokens();
+}
+
+/** Ends the session, offline too, and deletes everything that the phone holds for the driver. */
+export async function signOut() {
+  const { driverId } = useSessionStore.getState();
+  await revokeSession();
+  await deleteUnsentData(driverId);
+}
+
+/** The way past a lock that cannot be opened. Unsent claims and readings are kept. */
+export async function signOutFromLock() {
+  const { driverId } = useSessionStore.getState();
+  await revokeSession();
+  await deleteLockSetting(driverId);
+}

@@ -1,0 +1,14 @@
+import { createBackendClient } from '../../dev/backend/client';
+import { startTemporaryServer } from '../../dev/backend/process';
+
+/** The client of this test file's own dev server. It is filled in before the first test. */
+export const backend = {};
+
+let server;
+
+beforeAll(async () => {
+  server = await startTemporaryServer();
+  Object.assign(backend, createBackendClient(server.url));
+});
+
+afterAll(() => server?.stop());

@@ -1,0 +1,5 @@
+const { buildDevServer } = require('../../dev/backend/process');
+
+module.exports = async function setUpTests() {
+  buildDevServer();
+};

@@ -1,0 +1,4 @@
+export { getRelativeDate } from '../../dev/backend/rows';
+export * from './actions';
+export * from './backend';
+export * from './phone';
