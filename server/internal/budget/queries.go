@@ -17,7 +17,11 @@ import (
 
 // List returns the figures of a lease's categories, the largest budget first.
 func (s *Service) List(ctx context.Context, scope lease.Scope) ([]Figures, error) {
-	db := s.DB.WithContext(ctx)
+	return ListFigures(s.DB.WithContext(ctx), scope)
+}
+
+// ListFigures is List for a caller that holds db.
+func ListFigures(db *gorm.DB, scope lease.Scope) ([]Figures, error) {
 	var categories []model.BudgetCategory
 	if err := db.Where("lease_id = ?", scope.Lease.ID).Order("annual_budget DESC, name").Find(&categories).Error; err != nil {
 		return nil, fmt.Errorf("read categories of lease %s: %w", scope.Lease.ID, err)
