@@ -20,3 +20,8 @@ export function useLeasesQuery() {
 export function useIsFeatureOffered(feature) {
   return useLeaseQuery().data?.provider.features.includes(feature) ?? true;
 }
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['EndOfTerm']>} */
+export function useEndOfTermQuery() {
+  return useApiQuery({ topic: 'lease', path: '/lease/end-of-term', params: useLeaseParams() });
+}
