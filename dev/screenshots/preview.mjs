@@ -1,22 +1,18 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import path from 'node:path';
 
-import { chromium } from 'playwright-core';
-
 import { ROOT_DIRECTORY } from '../backend/process.js';
 
-const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache', 'preview');
+const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'dist');
 const CONTENT_TYPES = { '.html': 'text/html', '.js': 'text/javascript' };
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function exportPreview() {
   const flags = ['--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY];
-  execFileSync('npx', ['expo', 'export', 'dev', ...flags], {
-    cwd: ROOT_DIRECTORY,
+  execFileSync('npx', ['expo', 'export', ...flags], {
+    cwd: path.join(ROOT_DIRECTORY, 'dev'),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
@@ -33,14 +29,4 @@ export async function servePreview() {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return { url: `http://127.0.0.1:${server.address().port}`, stop: () => server.close() };
-}
-
-/** Launches CHROMIUM_PATH, or else the first Chromium on PATH. */
-export function launchChromium() {
-  const candidatePaths = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    CHROMIUM_NAMES.map((name) => path.join(directory, name)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
-  if (!executablePath) throw new Error('Chromium was not found: install it or set CHROMIUM_PATH');
-  return chromium.launch({ executablePath });
 }

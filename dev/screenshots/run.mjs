@@ -4,9 +4,10 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { launchChromium } from '../backend/chromium.js';
 import { createBackendClient } from '../backend/client.js';
 import { buildDevServer, ROOT_DIRECTORY, startTemporaryServer } from '../backend/process.js';
-import { exportPreview, launchChromium, servePreview } from './preview.mjs';
+import { exportPreview, servePreview } from './preview.mjs';
 import { createStage } from './stage.mjs';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
