@@ -20,7 +20,7 @@ module.exports = defineConfig([
   globalIgnores([
     'server',
     '.cache',
-    'dist',
+    '**/dist',
     'ios',
     'android',
     '**/.expo',

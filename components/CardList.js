@@ -1,6 +1,7 @@
 import { SectionList, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import useFocusedInputScroll from '../hooks/useFocusedInputScroll';
 import useRefreshControl from '../hooks/useRefreshControl';
 import { colors, radii, spacing } from '../styles/theme';
 import Button from './Button';
@@ -27,6 +28,7 @@ export default function CardList({
   onRefresh,
 }) {
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollProps = useFocusedInputScroll();
 
   function loadNextPage() {
     if (pagedQuery?.hasNextPage && !pagedQuery.isFetching && !pagedQuery.isFetchNextPageError) {
@@ -71,7 +73,7 @@ export default function CardList({
       refreshControl={refreshControl}
       initialNumToRender={16}
       stickySectionHeadersEnabled={false}
-      keyboardShouldPersistTaps="handled"
+      {...scrollProps}
       style={styles.list}
       contentContainerStyle={styles.content}
     />

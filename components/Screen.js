@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import useFocusedInputScroll from '../hooks/useFocusedInputScroll';
 import useRefreshControl from '../hooks/useRefreshControl';
 import { colors, spacing } from '../styles/theme';
 import ScreenHeader from './ScreenHeader';
@@ -22,6 +23,7 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const isTab = useNavigation().getState().type === 'tab';
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollProps = useFocusedInputScroll();
 
   return (
     // The tab bar covers the bottom inset on a tab.
@@ -30,7 +32,7 @@ export default function Screen({
         <ScreenHeader title={title} action={headerAction} isTab={isTab} />
         {isScrollable ? (
           <ScrollView
-            keyboardShouldPersistTaps="handled"
+            {...scrollProps}
             refreshControl={refreshControl}
             contentContainerStyle={styles.scrollContent}
           >

@@ -6,7 +6,9 @@ import { concurrently } from 'concurrently';
 import { requireServerPrograms } from './backend/prerequisites.js';
 import { buildDevServer, ROOT_DIRECTORY, SERVER_BINARY_PATH } from './backend/process.js';
 
-const { API_PORT = 8080, METRO_PORT = 8081, PREVIEW_PORT = 8082 } = process.env;
+const API_PORT = process.env.API_PORT ?? 8080;
+const METRO_PORT = process.env.METRO_PORT ?? 8081;
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? 8082;
 
 const EXPO_ENVIRONMENT = {
   BROWSER: 'none',

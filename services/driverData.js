@@ -1,4 +1,5 @@
 import { getAdapters } from '../adapters/registry';
+import { restoreBalanceVisibility } from '../stores/balanceVisibility.store';
 import { deleteSelectedLease, restoreSelectedLease } from '../stores/lease.store';
 import { closeQueryCache, deleteQueryCache, openQueryCache } from './queryCache';
 
@@ -6,7 +7,11 @@ import { closeQueryCache, deleteQueryCache, openQueryCache } from './queryCache'
 
 /** Loads what is saved for `driverId`. It finishes before the session's token is in the store. */
 export async function openDriverData(driverId) {
-  await Promise.all([openQueryCache(driverId), restoreSelectedLease(driverId)]);
+  await Promise.all([
+    openQueryCache(driverId),
+    restoreSelectedLease(driverId),
+    restoreBalanceVisibility(),
+  ]);
 }
 
 /** Stops background work and empties memory. What is saved stays. */

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BrandMark from '../../components/BrandMark';
 import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
+import useFocusedInputScroll from '../../hooks/useFocusedInputScroll';
 import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import { colors, radii, spacing } from '../../styles/theme';
 
@@ -21,17 +22,14 @@ const SHORT_WINDOW_HEIGHT = 700;
  */
 export default function AuthLayout({ title, message, onBack, children }) {
   const insets = useSafeAreaInsets();
+  const scrollProps = useFocusedInputScroll();
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const isCompact = useIsKeyboardVisible() || isShortWindow;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
-      >
+      <ScrollView bounces={false} {...scrollProps} contentContainerStyle={styles.scrollContent}>
         <View style={[styles.banner, isCompact && styles.compactBanner]}>
           <BrandMark size={isCompact ? 36 : 72} />
           <Text variant={isCompact ? 'figure' : 'title'}>Novalane</Text>
