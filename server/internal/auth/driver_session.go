@@ -2,19 +2,23 @@ package auth
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
+	"time"
 
-	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"novalane/server/internal/apperror"
 	"novalane/server/internal/audit"
 	"novalane/server/internal/model"
 )
 
-const driverAudience = "driver"
+const (
+	driverSessionIdleTimeout = 90 * 24 * time.Hour
+	// renewalInterval limits a session to one write an hour, however many requests it makes.
+	renewalInterval = time.Hour
+)
 
 // Driver is the driver behind a request.
 type Driver struct {
@@ -22,7 +26,7 @@ type Driver struct {
 	SessionID uuid.UUID
 	Email     string
 	Name      *string
-	Provider  model.Provider `gorm:"embedded;embeddedPrefix:provider_"`
+	Provider  model.Provider
 }
 
 // Actor returns the driver as the author of a change.
@@ -30,34 +34,68 @@ func (d Driver) Actor() audit.Actor {
 	return audit.Actor{ProviderID: d.Provider.ID, Type: model.ActorDriver, Name: d.Email}
 }
 
-// CreateDriverSession starts a session for driverID and returns its token.
+// CreateDriverSession starts a session for driverID, whose identity the caller has established, and returns its token.
 func (s *Service) CreateDriverSession(ctx context.Context, driverID uuid.UUID) (string, error) {
-	now := s.Clock.Now()
-	session := model.DriverSession{ID: model.NewID(), DriverID: driverID, CreatedAt: now, LastUsedAt: now}
-	if err := s.DB.WithContext(ctx).Create(&session).Error; err != nil {
-		return "", fmt.Errorf("create session for driver %s: %w", driverID, err)
-	}
-	claims := jwt.RegisteredClaims{ID: session.ID.String(), Audience: jwt.ClaimStrings{driverAudience}}
-	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.Secret)
+	return s.insertDriverSession(s.DB.WithContext(ctx), driverID)
 }
 
-// AuthenticateDriver returns the driver whose session token names, with their provider, in one query.
+func (s *Service) insertDriverSession(tx *gorm.DB, driverID uuid.UUID) (string, error) {
+	now := s.Clock.Now()
+	session := model.DriverSession{ID: model.NewID(), DriverID: driverID, CreatedAt: now, LastUsedAt: now}
+	if err := tx.Create(&session).Error; err != nil {
+		return "", fmt.Errorf("create session for driver %s: %w", driverID, err)
+	}
+	return s.signSessionToken(driverAudience, session.ID)
+}
+
+// AuthenticateDriver returns the driver whose session token names, with their provider.
+// It runs for every request, so it makes one query and scans it without reflection.
 func (s *Service) AuthenticateDriver(ctx context.Context, token string) (Driver, error) {
-	var claims jwt.RegisteredClaims
-	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.Secret, nil },
-		jwt.WithValidMethods([]string{"HS256"}), jwt.WithAudience(driverAudience))
+	sessionID, err := s.parseSessionToken(driverAudience, token)
 	if err != nil {
-		return Driver{}, apperror.Unauthorized("bearer token is missing or invalid")
+		return Driver{}, err
 	}
 	var driver Driver
-	err = s.DB.WithContext(ctx).Raw(`
-		SELECT d.id, s.id AS session_id, d.email, d.name, p.id AS provider_id, p.name AS provider_name,
-			p.features AS provider_features, p.time_zone AS provider_time_zone, p.contact_email AS provider_contact_email,
-			p.contact_phone AS provider_contact_phone, p.contact_url AS provider_contact_url
+	var lastUsedAt time.Time
+	provider := &driver.Provider
+	err = s.DB.ConnPool.QueryRowContext(ctx, `
+		SELECT s.id, s.last_used_at, d.id, d.email, d.name,
+			p.id, p.name, p.features, p.time_zone, p.contact_email, p.contact_phone, p.contact_url
 		FROM driver_sessions s JOIN drivers d ON d.id = s.driver_id JOIN providers p ON p.id = d.provider_id
-		WHERE s.id = ?`, claims.ID).Take(&driver).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Driver{}, apperror.Unauthorized("session has ended")
+		WHERE s.id = $1 AND d.email IS NOT NULL`, sessionID).
+		Scan(&driver.SessionID, &lastUsedAt, &driver.ID, &driver.Email, &driver.Name,
+			&provider.ID, &provider.Name, &provider.Features, &provider.TimeZone, &provider.ContactEmail, &provider.ContactPhone, &provider.ContactURL)
+	if errors.Is(err, sql.ErrNoRows) {
+		return Driver{}, newSessionEndedError()
+	}
+	if err != nil {
+		return Driver{}, fmt.Errorf("read session %s: %w", sessionID, err)
+	}
+	idleTime := s.Clock.Now().Sub(lastUsedAt)
+	if idleTime >= driverSessionIdleTimeout {
+		return Driver{}, newSessionEndedError()
+	}
+	if idleTime >= renewalInterval {
+		err = s.renewSession(ctx, driver)
 	}
 	return driver, err
+}
+
+// renewSession records the use of the driver's session, or ends it if the driver could no longer sign in.
+func (s *Service) renewSession(ctx context.Context, driver Driver) error {
+	db := s.DB.WithContext(ctx)
+	hasLease, err := s.hasRecentLease(db, driver.ID, driver.Provider)
+	if err != nil {
+		return err
+	}
+	if !hasLease {
+		if err := s.SignOutDriver(ctx, driver.SessionID); err != nil {
+			return err
+		}
+		return newSessionEndedError()
+	}
+	if err := db.Exec("UPDATE driver_sessions SET last_used_at = ? WHERE id = ?", s.Clock.Now(), driver.SessionID).Error; err != nil {
+		return fmt.Errorf("renew session %s: %w", driver.SessionID, err)
+	}
+	return nil
 }

@@ -2,6 +2,11 @@
 package auth
 
 import (
+	"crypto/hmac"
+	"crypto/sha256"
+	"log/slog"
+	"strings"
+
 	"gorm.io/gorm"
 
 	"novalane/server/internal/clock"
@@ -12,6 +17,14 @@ import (
 type Service struct {
 	DB     *gorm.DB
 	Clock  clock.Clock
+	Logger *slog.Logger
 	Mailer mail.Sender
 	Secret []byte
+}
+
+// computeHMAC keys the hash with the secret, so that a copy of the database does not reveal six-digit codes.
+func (s *Service) computeHMAC(parts ...string) []byte {
+	mac := hmac.New(sha256.New, s.Secret)
+	mac.Write([]byte(strings.Join(parts, "\x00")))
+	return mac.Sum(nil)
 }

@@ -75,7 +75,7 @@ func newServices(settings config.Server, adapters Adapters) (domain.Services, er
 	}
 	db, serverClock := adapters.DB, adapters.Clock
 	return domain.Services{
-		Auth:           &auth.Service{DB: db, Clock: serverClock, Mailer: adapters.Mailer, Secret: []byte(settings.SessionSecret)},
+		Auth:           &auth.Service{DB: db, Clock: serverClock, Logger: adapters.Logger, Mailer: adapters.Mailer, Secret: []byte(settings.SessionSecret)},
 		Balances:       &balance.Service{DB: db, Clock: serverClock},
 		BudgetRequests: &budgetrequest.Service{DB: db, Clock: serverClock},
 		Budgets:        &budget.Service{DB: db, Clock: serverClock},

@@ -27,6 +27,9 @@ const (
 	TopicNotifications  Topic = "notifications"
 )
 
+// topicSessionEnded has a session's ID as its audience. It closes sockets and is never sent on one.
+const topicSessionEnded Topic = "session-ended"
+
 // Publish announces topics when tx commits. audienceID is a driver's ID, or a provider's ID for all of its drivers.
 func Publish(tx *gorm.DB, audienceID uuid.UUID, topics ...Topic) error {
 	return PublishToAll(tx, []uuid.UUID{audienceID}, topics...)
@@ -34,6 +37,9 @@ func Publish(tx *gorm.DB, audienceID uuid.UUID, topics ...Topic) error {
 
 // PublishToAll is Publish for several audiences, in one statement.
 func PublishToAll(tx *gorm.DB, audienceIDs []uuid.UUID, topics ...Topic) error {
+	if len(audienceIDs) == 0 {
+		return nil
+	}
 	payloads := make([]string, 0, len(audienceIDs)*len(topics))
 	for _, audienceID := range audienceIDs {
 		for _, topic := range topics {
@@ -45,4 +51,9 @@ func PublishToAll(tx *gorm.DB, audienceIDs []uuid.UUID, topics ...Topic) error {
 		return fmt.Errorf("publish topics %v: %w", topics, err)
 	}
 	return nil
+}
+
+// PublishSessionsEnded closes the sockets of sessionIDs, on every instance, when tx commits.
+func PublishSessionsEnded(tx *gorm.DB, sessionIDs []uuid.UUID) error {
+	return PublishToAll(tx, sessionIDs, topicSessionEnded)
 }
