@@ -11,11 +11,10 @@ CREATE TABLE notification_prefs (
 CREATE TABLE device_tokens (
     token      text PRIMARY KEY,
     driver_id  uuid NOT NULL REFERENCES drivers,
-    session_id uuid NOT NULL REFERENCES driver_sessions ON DELETE CASCADE,
+    session_id uuid NOT NULL UNIQUE REFERENCES driver_sessions ON DELETE CASCADE,
     platform   text NOT NULL CHECK (platform IN ('ios', 'android'))
 );
 CREATE INDEX device_tokens_driver_idx ON device_tokens (driver_id);
-CREATE INDEX device_tokens_session_idx ON device_tokens (session_id);
 
 CREATE TABLE notifications (
     id                uuid PRIMARY KEY,
@@ -32,5 +31,22 @@ CREATE TABLE notifications (
 );
 CREATE INDEX notifications_driver_idx ON notifications (driver_id, created_at, id);
 
+-- The keys of notifications that a preference stopped, so that turning it on later sends nothing old.
+CREATE TABLE suppressed_notifications (
+    deduplication_key text PRIMARY KEY
+);
+
+-- The outbox: one row per notification and device, deleted once it is sent.
+CREATE TABLE push_deliveries (
+    -- Not a foreign key: a concurrent sign-out would fail or block the transaction that enqueues.
+    device_token    text NOT NULL,
+    notification_id uuid NOT NULL REFERENCES notifications ON DELETE CASCADE,
+    platform        text NOT NULL,
+    attempt_count   integer NOT NULL,
+    next_attempt_at timestamptz NOT NULL,
+    PRIMARY KEY (device_token, notification_id)
+);
+CREATE INDEX push_deliveries_due_idx ON push_deliveries (platform, next_attempt_at, notification_id);
+
 -- +goose Down
-DROP TABLE notifications, device_tokens, notification_prefs;
+DROP TABLE push_deliveries, suppressed_notifications, notifications, device_tokens, notification_prefs;

@@ -44,3 +44,27 @@ type Notification struct {
 	CreatedAt        time.Time
 	ReadAt           *time.Time
 }
+
+// NotificationPref holds the kinds of notification that a driver receives. A driver with no row receives all.
+type NotificationPref struct {
+	DriverID     uuid.UUID `gorm:"primaryKey"`
+	Claims       bool
+	Budget       bool
+	Service      bool
+	Registration bool
+	Lease        bool
+}
+
+// Platforms of a phone.
+const (
+	PlatformIOS     = "ios"
+	PlatformAndroid = "android"
+)
+
+// DeviceToken is the APNs or FCM token of the phone that holds a session.
+type DeviceToken struct {
+	Token     string `gorm:"primaryKey"`
+	DriverID  uuid.UUID
+	SessionID uuid.UUID
+	Platform  string
+}
