@@ -5,10 +5,9 @@ import "slices"
 const (
 	// A label that repeats on the same amount, as on an EFTPOS slip, adds less than the first one.
 	repeatedRoleFactor    = 0.4
-	cashMinusChangeWeight = 4
-	// unprintedAmountFactor applies to a computed amount that appears nowhere, since one misread digit spoils it.
-	unprintedAmountFactor = 0.5
-	subtotalPlusTaxWeight = 2
+	cashMinusChangeWeight = 6
+	unprintedAmountFactor = 0.55
+	subtotalPlusTaxWeight = 4
 	gstShareWeight        = 2
 	// GST is one eleventh of a price that includes it.
 	gstDivisor = 11
@@ -72,16 +71,29 @@ func scoreLabels(entries []entry) scores[cents] {
 	return amountScores
 }
 
-// addTaxEvidence favours the printed amounts that agree with the printed tax.
+// addTaxEvidence favours the amounts that agree with the printed tax: a subtotal plus tax and surcharge, or 11 times the GST.
 func addTaxEvidence(amountScores scores[cents], entries []entry) {
-	taxes, subtotals := selectAmounts(entries, roleTax), selectAmounts(entries, roleSubtotal)
+	taxes := selectAmounts(entries, roleTax)
 	for amount := range amountScores {
-		if slices.ContainsFunc(taxes, func(tax cents) bool { return tax > 0 && slices.Contains(subtotals, amount-tax) }) {
-			amountScores[amount] += subtotalPlusTaxWeight
-		}
 		if slices.ContainsFunc(taxes, func(tax cents) bool { return isGSTOf(tax, amount) }) {
 			amountScores[amount] += gstShareWeight
 		}
+	}
+
+	var surchargeSum cents
+	for _, surcharge := range selectAmounts(entries, roleSurcharge) {
+		surchargeSum += surcharge
+	}
+	sums := map[cents]bool{}
+	for _, subtotal := range selectAmounts(entries, roleSubtotal) {
+		for _, tax := range taxes {
+			if tax > 0 && tax < subtotal && !isGSTOf(tax, subtotal) {
+				sums[subtotal+tax], sums[subtotal+tax+surchargeSum] = true, true
+			}
+		}
+	}
+	for sum := range sums {
+		addComputedAmount(amountScores, entries, sum, subtotalPlusTaxWeight)
 	}
 }
 
@@ -93,16 +105,20 @@ func addCashEvidence(amountScores scores[cents], entries []entry) {
 			if tendered <= change {
 				continue
 			}
-			weight := float64(cashMinusChangeWeight)
-			if amountScores[tendered-change] == 0 && !slices.ContainsFunc(totals, func(total cents) bool { return roundToFiveCents(total) == tendered-change }) {
-				weight *= unprintedAmountFactor
-			}
-			amountScores[tendered-change] += weight
+			addComputedAmount(amountScores, entries, tendered-change, cashMinusChangeWeight)
 			if change > 0 && !slices.Contains(totals, tendered) {
 				delete(amountScores, tendered)
 			}
 		}
 	}
+}
+
+// addComputedAmount gives full weight only to an amount that is also printed, since one misread digit spoils a sum.
+func addComputedAmount(amountScores scores[cents], entries []entry, amount cents, weight float64) {
+	if !slices.ContainsFunc(entries, func(e entry) bool { return e.amount == amount || roundToFiveCents(e.amount) == amount }) {
+		weight *= unprintedAmountFactor
+	}
+	amountScores[amount] += weight
 }
 
 func roundToFiveCents(amount cents) cents {

@@ -5,6 +5,7 @@ import "slices"
 // applyAdjustments moves the evidence from a printed total to the amount paid, where the receipt explains the difference.
 func applyAdjustments(amountScores scores[cents], entries []entry) {
 	applyDiscountsAndSurcharges(amountScores, entries)
+	applyMisreadSurcharge(amountScores, entries)
 	applyCashRounding(amountScores, entries)
 	removeCashOut(amountScores, entries)
 	mergeSplitPayments(amountScores, entries)
@@ -17,9 +18,10 @@ func moveScore(amountScores scores[cents], from, to cents) {
 	}
 }
 
-// applyDiscountsAndSurcharges follows a total to a later total or payment that differs by a printed adjustment.
+// applyDiscountsAndSurcharges follows a total to a later total or payment that differs by a printed
+// discount, surcharge or tax.
 func applyDiscountsAndSurcharges(amountScores scores[cents], entries []entry) {
-	discounts, surcharges := selectAmounts(entries, roleDiscount), selectAmounts(entries, roleSurcharge)
+	discounts, surcharges := selectAmounts(entries, roleDiscount), selectAmounts(entries, roleSurcharge, roleTax)
 	for index, earlier := range entries {
 		if !slices.Contains(settledRoles, earlier.role) && earlier.role != roleSubtotal {
 			continue
@@ -34,10 +36,26 @@ func applyDiscountsAndSurcharges(amountScores scores[cents], entries []entry) {
 	}
 }
 
-// applyCashRounding prefers a total rounded to 5 cents when the receipt shows rounding or cash.
+// applyMisreadSurcharge accepts a payment just above a total when a surcharge stands between them, whatever its digits.
+func applyMisreadSurcharge(amountScores scores[cents], entries []entry) {
+	const maxSurchargePercent = 3
+	index := slices.IndexFunc(entries, func(e entry) bool { return e.role == roleSurcharge && e.amount > 0 })
+	if index < 0 {
+		return
+	}
+	for _, total := range selectAmounts(entries[:index], settledRoles...) {
+		for _, payment := range selectAmounts(entries[index:], settledRoles...) {
+			if payment > total && (payment-total)*100 <= total*maxSurchargePercent {
+				moveScore(amountScores, total, payment)
+			}
+		}
+	}
+}
+
+// applyCashRounding prefers a total rounded to 5 cents when the receipt shows the rounding or the rounded amount.
+// A card payment is never rounded.
 func applyCashRounding(amountScores scores[cents], entries []entry) {
 	roundings := selectAmounts(entries, roleRounding)
-	isCashSale := len(selectAmounts(entries, roleCashPayment)) > 0
 	cardPayments := selectAmounts(entries, roleCardPayment)
 	for _, total := range selectAmounts(entries, roleSubtotal, roleTotal, roleFinalTotal, roleDue) {
 		if total%5 == 0 || slices.Contains(cardPayments, total) {
@@ -47,7 +65,7 @@ func applyCashRounding(amountScores scores[cents], entries []entry) {
 		for _, rounded := range []cents{roundedDown, roundedDown + 5} {
 			isNearest, isSupported := rounded == roundToFiveCents(total), amountScores[rounded] >= 1
 			isRoundingPrinted := slices.Contains(roundings, getDistance(total, rounded))
-			if (isRoundingPrinted && (isNearest || isSupported)) || (isNearest && isSupported && (isCashSale || len(roundings) > 0)) {
+			if (isRoundingPrinted && (isNearest || isSupported)) || (isNearest && isSupported) {
 				moveScore(amountScores, total, rounded)
 			}
 		}
@@ -66,9 +84,9 @@ func removeCashOut(amountScores scores[cents], entries []entry) {
 	}
 }
 
-// mergeSplitPayments credits a total with the two payments that add up to it.
+// mergeSplitPayments credits a total with the two payments or section totals that add up to it.
 func mergeSplitPayments(amountScores scores[cents], entries []entry) {
-	payments := selectAmounts(entries, roleCardPayment, roleCashPayment, rolePartPayment)
+	payments := selectAmounts(entries, roleCardPayment, roleCashPayment, rolePartPayment, roleTotal)
 	for _, total := range selectAmounts(entries, roleTotal, roleFinalTotal) {
 		for _, payment := range payments {
 			if remainder := total - payment; remainder > 0 && remainder != payment && slices.Contains(payments, remainder) {

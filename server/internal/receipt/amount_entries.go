@@ -60,7 +60,7 @@ func parseLine(line, heading string) []entry {
 	if len(entries) == 1 && isBlankLabel(entries[0].label) {
 		entries[0].label = heading
 	}
-	moveLabelToSumColumn(entries)
+	relabelTableRow(entries)
 	for index := range entries {
 		entries[index].role, entries[index].weight = classifyLabel(entries[index].label)
 	}
@@ -72,17 +72,22 @@ func isBlankLabel(label string) bool {
 	return label == "aud" || len(label) <= 2
 }
 
-// moveLabelToSumColumn handles a table row such as "Total 450.00 45.00 495.00", whose label belongs to the last column.
-// A row whose last column is not its largest, such as "Total 450.00 45.00" in a tax summary, holds no total at all.
-func moveLabelToSumColumn(row []entry) {
+// relabelTableRow handles amounts in columns. In "Total 450.00 45.00 495.00" the label belongs to the last column.
+// In a tax summary's "Total 450.00 45.00" the columns are the taxed amount and its tax.
+func relabelTableRow(row []entry) {
+	const minTaxPercent, maxTaxPercent = 4, 15
 	if len(row) < 2 || slices.ContainsFunc(row[1:], func(e entry) bool { return !isBlankLabel(e.label) }) {
 		return
 	}
-	first, last := &row[0], &row[len(row)-1]
-	if last.amount >= first.amount {
-		last.label = first.label
-	}
+	first, previous, last := &row[0], &row[len(row)-2], &row[len(row)-1]
+	rowLabel := first.label
 	first.label = ""
+	switch {
+	case last.amount*100 >= previous.amount*minTaxPercent && last.amount*100 <= previous.amount*maxTaxPercent:
+		previous.label, last.label = "taxable", "tax"
+	case last.amount >= first.amount:
+		last.label = rowLabel
+	}
 }
 
 func parseMoney(number string) (cents, bool) {

@@ -31,8 +31,8 @@ type labelRule struct {
 }
 
 const (
-	taxWords       = `gst|g s t|tax|vat`
-	includingWords = `inc|incl|including|inclusive|with|after`
+	taxWords       = `gst|g s t|tax|taxes|vat`
+	includingWords = `inc\w*|ine|with|after`
 )
 
 // labelRules are tried in order, and the first match wins.
@@ -44,7 +44,7 @@ var labelRules = []labelRule{
 	{compileWords(`change`), roleChange, 0},
 	{compileWords(`(total|amount|amt) (\w+ )?(rounded|after (rounding|adj\w*|discount))|rounded total|total (` + includingWords + `) (\w+ )?surcharge`), roleFinalTotal, 6},
 	{compileWords(`rounding|round|rnd|adj|adjustments?`), roleRounding, 0},
-	{compileWords(`surcharge|(card|merchant|processing|payment|transaction) fee|tip|gratuity`), roleSurcharge, 0},
+	{compileWords(`surcharge|(card|merchant|processing|payment|transaction) fee|(service|serv|svc|srv) (charge|chg)|tip|gratuity`), roleSurcharge, 0},
 	{compileWords(`discounts?|disc|fuel offer|promo`), roleDiscount, 0},
 	{compileWords(`deposit|voucher|gift card`), rolePartPayment, 0},
 	{compileWords(`sub ?total.* (` + includingWords + `)`), roleSubtotal, 2},
@@ -53,7 +53,8 @@ var labelRules = []labelRule{
 	// These precede either the total or its GST. reclassifyIncludedTax tells the two apart.
 	{compileWords(`total.* (includes|included)`), roleTotal, 1.5},
 	{compileWords(`(total|amount|amt|price|due|paid).* (` + includingWords + `)`), roleTotal, 4},
-	{compileWords(`gst|g s t|vat|tax$|tax (total|amount|amt)`), roleTax, 0},
+	{compileWords(`total (\w+ ){2,}(` + taxWords + `)`), roleTotal, 2.5},
+	{compileWords(`gst|g s t|vat|taxes|tax( \w\w?)*$|tax (total|amount|amt)|total tax`), roleTax, 0},
 	{compileWords(`(labour|labor|parts|sundries|sublet|consumables|fuel|shop) total|total (labour|labor|parts|sundries|sublet|consumables|fuel|shop)`), roleSubtotal, 1},
 	{compileWords(`(grand|final|nett?|invoice) ?total|(total|amount|amt) (\w+ )?(payable|charged|to pay)|nett? (amount|amt)`), roleFinalTotal, 6},
 	{compileWords(`cash|tender|tendered`), roleCashPayment, 1},

@@ -40,7 +40,7 @@ func scoreDates(text string) scores[civildate.Date] {
 		labelStart := 0
 		for _, match := range matches {
 			label := normalizeLabel(line[labelStart:match.start])
-			if label == "" && len(matches) == 1 && !timeOfDayPattern.MatchString(line) {
+			if len(matches) == 1 && normalizeLabel(line[:match.start]+line[match.end:]) == "" && !timeOfDayPattern.MatchString(line) {
 				label = heading
 			}
 			labelStart = match.end

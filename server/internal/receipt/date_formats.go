@@ -31,8 +31,8 @@ var dateFormats = []*regexp.Regexp{
 	compileDateFormat(dayGroup + `-` + monthGroup + `-` + yearGroup),
 	compileDateFormat(dayGroup + `\.` + monthGroup + `\.` + yearGroup),
 	compileDateFormat(monthNameGroup + nameSeparator + dayGroup + ordinalSuffix + `[ ,.]{1,3}` + longYearGroup),
+	compileDateFormat(monthNameGroup + ` ?` + dayGroup + `(?:, | ?['’] ?)` + yearGroup),
 	compileDateFormat(dayGroup + ordinalSuffix + `(?: of)?` + nameSeparator + monthNameGroup + nameSeparator + `'?` + yearGroup),
-	compileDateFormat(monthNameGroup + nameSeparator + dayGroup + ` ?['’] ?` + yearGroup),
 }
 
 var monthAbbreviations = []string{"jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"}

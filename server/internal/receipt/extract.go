@@ -20,6 +20,16 @@ type evidence struct {
 	topics  []scores[Topic]
 }
 
+func (e *evidence) addRecognitions(recognitions []recognition) {
+	for _, recognized := range recognitions {
+		e.addText(recognized.text)
+	}
+}
+
+func (e *evidence) countPasses() int {
+	return len(e.amounts)
+}
+
 func (e *evidence) addText(text string) {
 	e.amounts = append(e.amounts, scoreAmounts(text))
 	e.dates = append(e.dates, scoreDates(text))
@@ -28,7 +38,7 @@ func (e *evidence) addText(text string) {
 
 // isSettled reports whether at least two passes were made and all of them agree on the amount and the date.
 func (e *evidence) isSettled() bool {
-	return len(e.amounts) >= 2 && isUnanimous(e.amounts, amountThreshold) && isUnanimous(e.dates, dateThreshold)
+	return e.countPasses() >= 2 && isUnanimous(e.amounts, amountThreshold) && isUnanimous(e.dates, dateThreshold)
 }
 
 func (e *evidence) buildResult() Result {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"runtime"
+	"slices"
 
 	"golang.org/x/sync/errgroup"
 	"golang.org/x/sync/semaphore"
@@ -14,17 +15,20 @@ import (
 // passVariants are read in order until the passes agree.
 var passVariants = []preprocess.Variant{
 	{Blur: 0.9, ScaleX: 1, ScaleY: 1},
-	{Blur: 1, IsCleaned: true, ScaleX: 1.35, ScaleY: 1},
-	{Blur: 1.4, IsCleaned: true, ScaleX: 0.8, ScaleY: 0.8},
+	{Blur: 1, ScaleX: 1.35, ScaleY: 1},
 	{Blur: 0.6, ScaleX: 1.1, ScaleY: 0.85},
+	{Blur: 0.9, ScaleX: 1, ScaleY: 1, IsCleaned: true},
 }
+
+// maxParallelPasses is the number of cores that one receipt may use.
+const maxParallelPasses = 2
 
 // TesseractReader is the Reader that runs the tesseract program. Its limits cover all calls, so a server shares one.
 type TesseractReader struct {
 	path string
-	// coreSlots has one slot per core. Preparing an image and running Tesseract each hold one.
+	// coreSlots limits all of the reader's work: preparing an image and running Tesseract each hold one slot.
 	coreSlots *semaphore.Weighted
-	// preparationSlots keeps one core free of image work, which runs at the priority of the server's other routes.
+	// preparationSlots keeps one core free of image preparation, which runs at the priority of the other routes.
 	preparationSlots *semaphore.Weighted
 }
 
@@ -38,56 +42,63 @@ func NewTesseractReader() (*TesseractReader, error) {
 	return newTesseractReader(path, runtime.GOMAXPROCS(0)), nil
 }
 
+// newTesseractReader leaves one core to the rest of the server, unless a single receipt would be slower for it.
 func newTesseractReader(path string, coreCount int) *TesseractReader {
 	return &TesseractReader{
 		path:             path,
-		coreSlots:        semaphore.NewWeighted(int64(coreCount)),
+		coreSlots:        semaphore.NewWeighted(int64(max(coreCount-1, min(coreCount, maxParallelPasses)))),
 		preparationSlots: semaphore.NewWeighted(int64(max(coreCount-1, 1))),
 	}
 }
 
 // Read implements Reader. A photo without text gives an empty Result and no error.
+//
+// Each round after the first joins the back of the queue for a core,
+// so that in a burst every receipt is read once before any is read again.
 func (r *TesseractReader) Read(ctx context.Context, jpeg []byte) (Result, error) {
-	page, err := r.preparePage(ctx, jpeg)
-	if errors.Is(err, preprocess.ErrNoText) {
-		return Result{}, nil
+	var page preprocess.Page
+	var found evidence
+	err := runWithSlot(ctx, r.coreSlots, func() (err error) {
+		if page, err = r.preparePage(ctx, jpeg); err != nil {
+			return err
+		}
+		var recognitions []recognition
+		page, recognitions, err = r.runFirstRound(ctx, page)
+		found.addRecognitions(recognitions)
+		return err
+	})
+	for err == nil && !found.isSettled() && found.countPasses() < len(passVariants) {
+		err = runWithSlot(ctx, r.coreSlots, func() error {
+			recognitions, err := r.runRound(ctx, page, passVariants[found.countPasses():])
+			found.addRecognitions(recognitions)
+			return err
+		})
 	}
-	if err != nil {
+	if found.countPasses() == 0 && !errors.Is(err, preprocess.ErrNoText) {
 		return Result{}, err
 	}
-
-	var found evidence
-	page, recognitions, err := r.recognizeUpright(ctx, page)
-	for passCount := 0; ; {
-		for _, recognized := range recognitions {
-			found.addText(recognized.text)
-			passCount++
-		}
-		if err != nil && passCount == 0 {
-			return Result{}, err
-		}
-		if err != nil || found.isSettled() || passCount == len(passVariants) {
-			return found.buildResult(), nil
-		}
-		recognitions, err = r.runRound(ctx, page, passVariants[passCount:])
-	}
+	return found.buildResult(), nil
 }
 
-func (r *TesseractReader) preparePage(ctx context.Context, jpeg []byte) (preprocess.Page, error) {
-	if err := r.preparationSlots.Acquire(ctx, 1); err != nil {
-		return preprocess.Page{}, err
+func runWithSlot(ctx context.Context, slots *semaphore.Weighted, work func() error) error {
+	if err := slots.Acquire(ctx, 1); err != nil {
+		return err
 	}
-	defer r.preparationSlots.Release(1)
-	if err := r.coreSlots.Acquire(ctx, 1); err != nil {
-		return preprocess.Page{}, err
-	}
-	defer r.coreSlots.Release(1)
-	return preprocess.FindPage(ctx, jpeg)
+	defer slots.Release(1)
+	return work()
 }
 
-// recognizeUpright runs the first round, and runs it again upside down when little of the page is legible.
+func (r *TesseractReader) preparePage(ctx context.Context, jpeg []byte) (page preprocess.Page, err error) {
+	err = runWithSlot(ctx, r.preparationSlots, func() error {
+		page, err = preprocess.FindPage(ctx, jpeg)
+		return err
+	})
+	return page, err
+}
+
+// runFirstRound runs a round, and runs it again upside down when little of the page is legible.
 // It returns the better orientation with its recognitions.
-func (r *TesseractReader) recognizeUpright(ctx context.Context, page preprocess.Page) (preprocess.Page, []recognition, error) {
+func (r *TesseractReader) runFirstRound(ctx context.Context, page preprocess.Page) (preprocess.Page, []recognition, error) {
 	recognitions, err := r.runRound(ctx, page, passVariants)
 	if err != nil || recognitions[0].isLegible() {
 		return page, recognitions, err
@@ -100,37 +111,25 @@ func (r *TesseractReader) recognizeUpright(ctx context.Context, page preprocess.
 	return page, recognitions, err
 }
 
-// runRound reads the first of variants, and the second beside it when a core is idle. Each round joins the back of
-// the queue, so that in a burst every receipt gets one pass before any gets more.
+// runRound reads the first of variants on the caller's core slot, and the second beside it when another is idle.
 // With an error it still returns the recognitions that finished.
 func (r *TesseractReader) runRound(ctx context.Context, page preprocess.Page, variants []preprocess.Variant) ([]recognition, error) {
-	if err := r.coreSlots.Acquire(ctx, 1); err != nil {
-		return nil, err
-	}
 	passCount := 1
-	if len(variants) > 1 && r.coreSlots.TryAcquire(1) {
-		passCount = 2
+	if len(variants) >= maxParallelPasses && r.coreSlots.TryAcquire(maxParallelPasses-1) {
+		defer r.coreSlots.Release(maxParallelPasses - 1)
+		passCount = maxParallelPasses
 	}
 
-	results := make([]*recognition, passCount)
-	var group errgroup.Group
-	for index := range passCount {
-		group.Go(func() error {
-			defer r.coreSlots.Release(1)
-			recognized, err := runTesseract(ctx, r.path, page.Render(variants[index]))
-			if err == nil {
-				results[index] = &recognized
-			}
+	recognitions := make([]recognition, passCount)
+	var passes errgroup.Group
+	for index := range recognitions {
+		passes.Go(func() (err error) {
+			recognitions[index], err = runTesseract(ctx, r.path, page.Render(variants[index]))
 			return err
 		})
 	}
-	err := group.Wait()
-
-	var finished []recognition
-	for _, recognized := range results {
-		if recognized != nil {
-			finished = append(finished, *recognized)
-		}
+	if err := passes.Wait(); err != nil {
+		return slices.DeleteFunc(recognitions, func(r recognition) bool { return r.wordCount == 0 }), err
 	}
-	return finished, err
+	return recognitions, nil
 }
