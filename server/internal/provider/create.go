@@ -2,14 +2,11 @@ package provider
 
 import (
 	"context"
-	"crypto/rand"
-	"crypto/sha256"
-	"errors"
 	"fmt"
 
 	"gorm.io/gorm"
 
-	"novalane/server/internal/apperror"
+	"novalane/server/internal/audit"
 	"novalane/server/internal/model"
 )
 
@@ -26,38 +23,29 @@ type CreateInput struct {
 
 // Create stores a provider with one admin. It returns the feed key, of which only a hash is stored.
 func (s *Service) Create(ctx context.Context, input CreateInput) (model.Provider, string, error) {
+	settings, err := Settings{Name: input.Name, Features: input.Features, TimeZone: input.TimeZone}.normalize()
+	if err != nil {
+		return model.Provider{}, "", err
+	}
 	feedKey, now := generateFeedKey(), s.Clock.Now()
 	provider := model.Provider{
-		ID: model.NewID(), Name: input.Name, Features: input.Features, TimeZone: input.TimeZone,
+		ID: model.NewID(), Name: settings.Name, Features: settings.Features, TimeZone: settings.TimeZone,
 		FeedKeyHash: hashFeedKey(feedKey), CreatedAt: now,
 	}
-	admin := model.StaffMember{ID: model.NewID(), ProviderID: provider.ID, Email: input.StaffEmail, Role: model.RoleAdmin, CreatedAt: now}
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	operator := audit.Actor{ProviderID: provider.ID, Type: model.ActorOperator, Name: "Operator"}
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Create(&provider).Error; err != nil {
+			return fmt.Errorf("create provider %q: %w", provider.Name, err)
+		}
+		entry := audit.Entry{Action: "provider.created", Subject: provider.Name, Changes: listChanges(Settings{}, settings)}
+		if err := audit.Record(tx, operator, now, entry); err != nil {
 			return err
 		}
-		return tx.Create(&admin).Error
+		_, err := insertStaff(tx, operator, now, input.StaffEmail, model.RoleAdmin)
+		return err
 	})
 	if err != nil {
-		return model.Provider{}, "", fmt.Errorf("create provider %q: %w", input.Name, err)
+		return model.Provider{}, "", err
 	}
 	return provider, feedKey, nil
-}
-
-// AuthenticateFeed returns the provider that owns feedKey.
-func (s *Service) AuthenticateFeed(ctx context.Context, feedKey string) (model.Provider, error) {
-	var provider model.Provider
-	err := s.DB.WithContext(ctx).Take(&provider, "feed_key_hash = ?", hashFeedKey(feedKey)).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return provider, apperror.Unauthorized("feed key is missing or invalid")
-	}
-	return provider, err
-}
-
-func generateFeedKey() string { return "nlf_" + rand.Text() }
-
-// hashFeedKey needs no salt or stretching: a key holds 128 random bits.
-func hashFeedKey(feedKey string) []byte {
-	hash := sha256.Sum256([]byte(feedKey))
-	return hash[:]
 }
