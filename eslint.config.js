@@ -59,8 +59,8 @@ module.exports = defineConfig([
             },
             {
               name: 'react-native-paper',
-              allowImportNames: ['ActivityIndicator', 'MD3DarkTheme', 'Text', 'ThemeProvider'],
-              message: 'Most other Paper components bundle a second icon font.',
+              allowImportNames: ['ActivityIndicator', 'DefaultTheme', 'Text', 'ThemeProvider'],
+              message: 'Most other Paper exports bundle a second icon font.',
             },
           ],
         },

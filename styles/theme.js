@@ -1,5 +1,5 @@
 import { DarkTheme } from '@react-navigation/native';
-import { MD3DarkTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 
 /** Returns `hexColor` (#RRGGBB) with an alpha channel for `opacity` (0 to 1). */
 export function applyOpacity(hexColor, opacity) {
@@ -68,9 +68,10 @@ export const typography = {
 };
 
 export const paperTheme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     onPrimary: colors.onPrimary,
     background: colors.background,
