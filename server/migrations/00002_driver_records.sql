@@ -7,7 +7,6 @@ CREATE TABLE uploads (
     ocr_date   date,
     created_at timestamptz NOT NULL
 );
-CREATE INDEX uploads_driver_idx ON uploads (driver_id, sha256);
 
 CREATE TABLE claims (
     id           uuid PRIMARY KEY,
@@ -28,11 +27,14 @@ CREATE TABLE claims (
     end_km       integer CHECK (end_km > start_km),
     start_date   date,
     created_at   timestamptz NOT NULL,
-    updated_at   timestamptz NOT NULL
+    updated_at   timestamptz NOT NULL,
+    CHECK (num_nonnulls(start_km, end_km, start_date) = CASE kind WHEN 'home_charging' THEN 3 ELSE 0 END)
 );
 CREATE INDEX claims_lease_idx ON claims (lease_id, created_at, id);
 CREATE INDEX claims_queue_idx ON claims (provider_id, state, created_at, id);
+CREATE INDEX claims_created_idx ON claims (provider_id, created_at, id);
 CREATE INDEX claims_updated_idx ON claims (provider_id, updated_at, id);
+CREATE INDEX claims_state_updated_idx ON claims (provider_id, state, updated_at, id);
 CREATE INDEX claims_image_idx ON claims (image_key);
 
 CREATE TABLE claim_events (
@@ -61,6 +63,7 @@ CREATE TABLE budget_change_requests (
 CREATE UNIQUE INDEX budget_change_requests_pending_key ON budget_change_requests (category_id) WHERE state = 'pending';
 CREATE INDEX budget_change_requests_lease_idx ON budget_change_requests (lease_id, created_at, id);
 CREATE INDEX budget_change_requests_queue_idx ON budget_change_requests (provider_id, state, created_at, id);
+CREATE INDEX budget_change_requests_created_idx ON budget_change_requests (provider_id, created_at, id);
 CREATE INDEX budget_change_requests_updated_idx ON budget_change_requests (provider_id, updated_at, id);
 
 CREATE TABLE odometer_readings (

@@ -35,6 +35,9 @@ const (
 // PendingClaimStates lists the states of a claim that may still be paid.
 var PendingClaimStates = []ClaimState{ClaimSubmitted, ClaimApproved}
 
+// ActiveClaimStates lists the states of a claim that has been or may still be paid.
+var ActiveClaimStates = []ClaimState{ClaimSubmitted, ClaimApproved, ClaimReimbursed}
+
 // ClaimKind says what a claim is for.
 type ClaimKind string
 
@@ -64,6 +67,14 @@ type Claim struct {
 	StartDate   *civildate.Date
 	CreatedAt   time.Time
 	UpdatedAt   time.Time
+}
+
+// DistanceKm returns the distance that a home charging claim covers, and nil for a receipt claim.
+func (c Claim) DistanceKm() *int {
+	if c.Kind != ClaimKindHomeCharging {
+		return nil
+	}
+	return new(*c.EndKm - *c.StartKm)
 }
 
 // ClaimEvent records that a claim entered State.
