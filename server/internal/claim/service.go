@@ -2,6 +2,8 @@
 package claim
 
 import (
+	"log/slog"
+
 	"gorm.io/gorm"
 
 	"novalane/server/internal/clock"
@@ -15,4 +17,5 @@ type Service struct {
 	Clock  clock.Clock
 	Media  *media.Store
 	Reader receipt.Reader
+	Logger *slog.Logger
 }

@@ -2,6 +2,8 @@
 package statement
 
 import (
+	"log/slog"
+
 	"gorm.io/gorm"
 
 	"novalane/server/internal/clock"
@@ -10,7 +12,8 @@ import (
 
 // Service reads and writes statements.
 type Service struct {
-	DB    *gorm.DB
-	Clock clock.Clock
-	Media *media.Store
+	DB     *gorm.DB
+	Clock  clock.Clock
+	Media  *media.Store
+	Logger *slog.Logger
 }
