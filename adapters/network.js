@@ -10,7 +10,7 @@ export const network = {
     NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
 
   /** The axios adapter that carries every API request. */
-  sendRequest: getAdapter('xhr'),
+  sendRequest: (config) => getAdapter('xhr')(config),
 
   /** Opens a WebSocket. React Native accepts headers, which keeps `token` out of the URL. */
   openSocket: (url, token) =>

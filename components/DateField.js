@@ -14,7 +14,16 @@ function describeDate(date) {
 }
 
 /** A react-hook-form field that opens the native date picker. Dates are YYYY-MM-DD, or ''. */
-export default function DateField({ control, name, rules, label, minDate, maxDate, style }) {
+export default function DateField({
+  control,
+  name,
+  rules,
+  label,
+  minDate,
+  maxDate,
+  hasErrorMessage,
+  style,
+}) {
   const { DatePicker } = getAdapters();
   const { field, fieldState } = useController({ control, name, rules });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -38,6 +47,7 @@ export default function DateField({ control, name, rules, label, minDate, maxDat
         label={label}
         icon="calendar-outline"
         errorMessage={fieldState.error?.message}
+        hasErrorMessage={hasErrorMessage}
         isFocused={isPickerOpen}
         onPress={openPicker}
         style={style}

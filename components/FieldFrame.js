@@ -5,11 +5,15 @@ import FieldError from './FieldError';
 import Icon from './Icon';
 import Text from './Text';
 
-/** The box, label, icon and error message around the value of a field. */
+/**
+ * The box, label, icon and error message around the value of a field. With `hasErrorMessage` false
+ * an error only colours the box, and the form shows the message.
+ */
 export default function FieldFrame({
   label,
   icon,
   errorMessage,
+  hasErrorMessage = true,
   isFocused,
   style,
   children,
@@ -29,7 +33,7 @@ export default function FieldFrame({
         </View>
         {icon && <Icon name={icon} color="textSecondary" />}
       </Pressable>
-      <FieldError message={errorMessage} />
+      {hasErrorMessage && <FieldError message={errorMessage} />}
     </View>
   );
 }

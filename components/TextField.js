@@ -17,6 +17,7 @@ export default function TextField({
   label,
   icon,
   prefix,
+  hasErrorMessage,
   variant = 'body',
   style,
   ...inputProps
@@ -33,6 +34,7 @@ export default function TextField({
       label={label}
       icon={icon}
       errorMessage={fieldState.error?.message}
+      hasErrorMessage={hasErrorMessage}
       isFocused={isFocused}
       onPress={() => inputRef.current.focus()}
       style={style}

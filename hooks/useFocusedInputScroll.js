@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, TextInput } from 'react-native';
 
-// Leaves room beneath the input for its frame and an error message.
-const BOTTOM_MARGIN = 48;
+// Room for the label above the input, and for an error message and a button beneath it.
+const TOP_MARGIN = 40;
+const BOTTOM_MARGIN = 130;
 
 /** Returns the props that make a scroll view or list keep the focused input above the keyboard. */
 export default function useFocusedInputScroll() {
@@ -16,7 +17,10 @@ export default function useFocusedInputScroll() {
     if (!input || !scrollView) return;
 
     input.measureLayout(scrollView.getInnerViewRef(), (_x, y, _width, height) => {
-      const minOffset = y + height + BOTTOM_MARGIN - viewport.current.height;
+      const minOffset = Math.min(
+        y + height + BOTTOM_MARGIN - viewport.current.height,
+        y - TOP_MARGIN,
+      );
       if (minOffset > viewport.current.offset) scrollView.scrollTo({ y: minOffset });
     });
   }, []);

@@ -19,6 +19,7 @@ const MESSAGES = {
   wrong_code: "That code isn't right, or it has expired. Check it or ask for a new one.",
   mail_unavailable: "We couldn't send the email. Try again in a minute.",
   identity_refused: "We couldn't confirm that account. Try again, or sign in with your email.",
+  link_expired: 'That took too long. Please start signing in again.',
   identity_provider_not_configured: "That sign-in option isn't set up. Use your email instead.",
 
   // Budget change requests.

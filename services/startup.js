@@ -14,10 +14,12 @@ function handleConnectivityChange(isOnline) {
 }
 
 function handleAppStateChange(status) {
-  const isForeground = status !== 'background';
+  // iOS reports 'inactive' for passing interruptions such as Face ID.
+  if (status === 'inactive') return;
+  const isForeground = status === 'active';
   useNetworkStore.setState({ isForeground });
   focusManager.setFocused(isForeground);
-  if (status === 'active') revokePendingTokens();
+  if (isForeground) revokePendingTokens();
 }
 
 /** Connects the app to `adapters` and restores the saved session. Returns the stop function. */

@@ -47,6 +47,14 @@ export default function CodeScreen({ navigation, route }) {
     );
   }
 
+  if (verifyCode.error?.code === 'link_expired') {
+    return (
+      <AuthLayout title="Your sign-in timed out" message={getErrorMessage(verifyCode.error)}>
+        <Button label="Start again" onPress={() => navigation.popToTop()} />
+      </AuthLayout>
+    );
+  }
+
   return (
     <AuthLayout
       title="Check your email"

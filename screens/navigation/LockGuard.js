@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getAdapters } from '../../adapters/registry';
 import { usePrefsQuery, useSetPrefMutation } from '../../services/prefs.service';
 import { useLockStore } from '../../stores/lock.store';
-import { useIsOnline } from '../../stores/network.store';
+import { useIsOnline, useNetworkStore } from '../../stores/network.store';
 import LockSetupScreen from '../auth/LockSetupScreen';
 import UnlockScreen from '../auth/UnlockScreen';
 
@@ -39,6 +39,10 @@ export default function LockGuard({ children }) {
   const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isLocked);
   if (!isLocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
 
+  // Hiding on the way out means that no frame shows figures before the lock appears on return.
+  const isForeground = useNetworkStore((state) => state.isForeground);
+  const isHidden = isLocked || (setting === 'on' && !isForeground);
+
   useLockSettingMirror(setting);
   useAppSwitcherProtection(setting === 'on');
 
@@ -46,9 +50,9 @@ export default function LockGuard({ children }) {
   return (
     <>
       <View
-        aria-hidden={isLocked}
+        aria-hidden={isHidden}
         collapsable={false}
-        style={[styles.content, isLocked && styles.hidden]}
+        style={[styles.content, isHidden && styles.hidden]}
       >
         {hasBeenUnlocked && children}
       </View>

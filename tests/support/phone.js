@@ -41,10 +41,11 @@ export function createPhone(options) {
   return phone;
 }
 
-/** Saves the session of `driver` on `phone`, as if they had signed in and finished Lock setup. */
+/** Saves the session of `driver` on `phone`. A `lockSetting` of null leads to Lock setup. */
 export async function saveSession(phone, driver, { lockSetting = 'off' } = {}) {
   await phone.secureStore.setItem(SESSION_KEY, JSON.stringify(driver.session));
-  await phone.secureStore.setItem(getLockSettingKey(driver.session.driver_id), lockSetting);
+  if (lockSetting)
+    await phone.secureStore.setItem(getLockSettingKey(driver.session.driver_id), lockSetting);
 }
 
 /**
