@@ -1,1 +1,3 @@
-export const routes = [];
+import BalanceScreen from './BalanceScreen';
+
+export const routes = [{ name: 'Balance', component: BalanceScreen }];

@@ -1,1 +1,3 @@
-export const routes = [];
+import HomeScreen from './HomeScreen';
+
+export const routes = [{ name: 'Home', component: HomeScreen, tabIcon: 'home' }];

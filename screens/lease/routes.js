@@ -1,1 +1,3 @@
-export const routes = [];
+import EndOfLeaseScreen from './EndOfLeaseScreen';
+
+export const routes = [{ name: 'EndOfLease', component: EndOfLeaseScreen }];

@@ -14,6 +14,8 @@ import { changeLock, useLockCapabilities } from '../../services/lock.service';
 import { usePushPermission } from '../../services/push.service';
 import { useLockStore } from '../../stores/lock.store';
 import { spacing } from '../../styles/theme';
+import ExportRow from '../balance/ExportRow';
+import ProviderContact from '../lease/ProviderContact';
 import SignOutRow from './SignOutRow';
 
 function SectionTitle({ children }) {
@@ -62,6 +64,7 @@ export default function SettingsScreen({ navigation }) {
     <Screen title="Settings" onRefresh={leaseQuery.refetch}>
       <FreshnessBanner query={leaseQuery} />
       <AccountRows leaseQuery={leaseQuery} />
+      {leaseQuery.data && <ProviderContact isAccent provider={leaseQuery.data.provider} />}
 
       <SectionTitle>App lock</SectionTitle>
       <LockOptions capabilities={lockCapabilities} isOn={isLockOn} onChange={changeLock} />
@@ -74,6 +77,7 @@ export default function SettingsScreen({ navigation }) {
           subtitle={isPushOff ? 'Off on this phone' : 'Choose what you hear about'}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
+        {leaseQuery.data && <ExportRow lease={leaseQuery.data} />}
         <SignOutRow />
       </RowGroup>
 

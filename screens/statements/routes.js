@@ -1,1 +1,7 @@
-export const routes = [];
+import StatementsScreen from './StatementsScreen';
+import StatementViewerScreen from './StatementViewerScreen';
+
+export const routes = [
+  { name: 'Statements', component: StatementsScreen },
+  { name: 'StatementViewer', component: StatementViewerScreen },
+];

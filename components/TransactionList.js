@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { getCategoryIcon } from '../constants/categoryIcons';
+import { useIsFeatureOffered } from '../services/lease.service';
+import { formatShortDate } from '../utils/dates';
+import { convertToCents, formatMoney } from '../utils/money';
+import CardList from './CardList';
+import EmptyState from './EmptyState';
+import ListRow from './ListRow';
+import QueryState from './QueryState';
+import Text from './Text';
+
+const SOURCES = {
+  card: { icon: 'card-outline', name: 'Card payment' },
+  claim: { icon: 'receipt-outline', name: 'Claim' },
+};
+
+function TransactionRow({ transaction, hasCategory }) {
+  const navigation = useNavigation();
+  const canOpenClaim = useIsFeatureOffered('claims') && transaction.claim_id !== null;
+  const source = SOURCES[transaction.source];
+  const isRefund = convertToCents(transaction.amount) < 0;
+  const details = [formatShortDate(transaction.date), hasCategory && transaction.category_name];
+  const openClaim = () => navigation.navigate('ClaimDetail', { claimId: transaction.claim_id });
+
+  return (
+    <ListRow
+      accessible
+      icon={hasCategory ? getCategoryIcon(transaction.category_name) : source.icon}
+      tone={isRefund ? 'success' : 'neutral'}
+      title={transaction.description ?? (isRefund ? 'Refund' : source.name)}
+      subtitle={details.filter(Boolean).join(' · ')}
+      value={formatMoney(transaction.amount)}
+      onPress={canOpenClaim ? openClaim : undefined}
+    />
+  );
+}
+
+/** The pages of a transactions `query` beneath `header`. `hasCategory` names each row's category. */
+export default function TransactionList({ query, header, hasCategory = false, onRefresh }) {
+  return (
+    <CardList
+      header={
+        <>
+          {header}
+          <Text role="heading" variant="subheading">
+            Transactions
+          </Text>
+        </>
+      }
+      sections={[{ key: 'transactions', data: query.data?.items ?? [] }]}
+      renderRow={(transaction) => (
+        <TransactionRow transaction={transaction} hasCategory={hasCategory} />
+      )}
+      emptyState={
+        <QueryState query={query} hasFreshnessBanner={false}>
+          {() => (
+            <EmptyState
+              icon="card-outline"
+              tone="neutral"
+              title="No transactions yet"
+              message="Card payments and paid claims appear here once your provider records them."
+            />
+          )}
+        </QueryState>
+      }
+      pagedQuery={query}
+      onRefresh={onRefresh}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { getRelativeDate } from '../../backend/rows.js';
+import {
+  EMPTY_DRIVER,
+  EXTREME_DRIVER,
+  openAsNewDriver,
+  SEEDED_EMAIL,
+  TYPICAL_DRIVER,
+} from '../figureDrivers.mjs';
+
+const TWO_DAYS_MS = 48 * 60 * 60 * 1000;
+
+function createScene(driverOptions, expectedText, appOptions) {
+  return async function playScene(stage) {
+    await openAsNewDriver(stage, driverOptions, appOptions);
+    await stage.waitForText(expectedText);
+  };
+}
+
+async function openSeededHome({ openApp, waitForText }) {
+  await openApp({ email: SEEDED_EMAIL });
+  await waitForText('is ready');
+}
+
+async function openWithTwoLeases(stage) {
+  const driver = await stage.backend.createDriver(TYPICAL_DRIVER);
+  const { driver_ref, email } = driver.leaseRow;
+  await stage.backend.loadLease(driver.provider, {
+    lease: {
+      driver_ref,
+      email,
+      vehicle: '2021 Toyota Corolla Ascent Sport Hybrid',
+      rego: 'DKT19R',
+      start_date: getRelativeDate(-50, 'month'),
+      closed_on: getRelativeDate(-14, 'month'),
+    },
+  });
+  await stage.openApp({ driver });
+  await stage.pressButton('Switch lease');
+}
+
+export const scenes = {
+  seeded: openSeededHome,
+  typical: createScene(TYPICAL_DRIVER, 'at risk'),
+  extreme: createScene(EXTREME_DRIVER, 'budgets are at risk'),
+  empty: createScene(EMPTY_DRIVER, 'None set up yet'),
+  'no-features': createScene({ features: [] }, 'All on track'),
+  'not-started': createScene(
+    {
+      lease: { start_date: getRelativeDate(20), next_deduction_date: getRelativeDate(24) },
+      ...EMPTY_DRIVER,
+    },
+    'Your lease starts',
+  ),
+  ended: createScene({ lease: { start_date: getRelativeDate(-37, 'month') } }, 'Your term ended'),
+  loading: createScene({}, 'Hello', { stalledPaths: /^\/lease$/ }),
+  error: createScene({}, "We couldn't load this", { failedPaths: /^\/lease$/ }),
+  'partial-error': createScene({}, "We couldn't load your balance", {
+    failedPaths: /^\/(balance|budgets)$/,
+  }),
+
+  async 'hidden-balance'(stage) {
+    await openSeededHome(stage);
+    await stage.pressButton('Hide balance');
+  },
+
+  async offline(stage) {
+    await openSeededHome(stage);
+    await stage.setOnline(false);
+  },
+
+  async stale(stage) {
+    await openSeededHome(stage);
+    await stage.page.evaluate(
+      (offsetMs) => window.fakes.clock.shiftWallClock(offsetMs),
+      TWO_DAYS_MS,
+    );
+    await stage.setOnline(false);
+  },
+
+  switcher: openWithTwoLeases,
+
+  async closed(stage) {
+    await openWithTwoLeases(stage);
+    await stage.page.getByRole('radio', { name: 'Corolla' }).click();
+    await stage.waitForText('This lease closed');
+  },
+};

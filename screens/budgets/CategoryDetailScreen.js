@@ -1,0 +1,78 @@
+import Button from '../../components/Button';
+import QueryState from '../../components/QueryState';
+import Screen from '../../components/Screen';
+import { SkeletonCard, SkeletonRows } from '../../components/Skeleton';
+import Text from '../../components/Text';
+import TransactionList from '../../components/TransactionList';
+import { useBudgetQuery, useBudgetTransactionsQuery } from '../../services/budgets.service';
+import { NOT_OFFERED_MESSAGE } from '../../services/errorMessages';
+import { useIsFeatureOffered, useLeaseQuery } from '../../services/lease.service';
+import { invalidateTopics } from '../../services/queryClient';
+import { formatShortDate } from '../../utils/dates';
+import { describeOutlook } from './budgetText';
+import CategoryCard from './CategoryCard';
+
+function CategorySkeleton() {
+  return (
+    <>
+      <SkeletonCard isAccent height={330} />
+      <SkeletonRows rowCount={3} />
+    </>
+  );
+}
+
+function RequestChangeButton({ onPress }) {
+  const isOffered = useIsFeatureOffered('budget_change');
+  return (
+    <>
+      <Button
+        label="Request change"
+        variant={isOffered ? 'primary' : 'secondary'}
+        isDisabled={!isOffered}
+        onPress={onPress}
+      />
+      {!isOffered && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {NOT_OFFERED_MESSAGE}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function CategorySummary({ budget, isLeaseClosed }) {
+  const asOfText = `Your provider's figures are as of ${formatShortDate(budget.as_of)}.`;
+  return (
+    <>
+      <CategoryCard budget={budget} />
+      <Text variant="label" color="textSecondary">
+        {isLeaseClosed ? asOfText : `${describeOutlook(budget)} ${asOfText}`}
+      </Text>
+    </>
+  );
+}
+
+export default function CategoryDetailScreen({ navigation, route }) {
+  const { categoryId } = route.params;
+  const budgetQuery = useBudgetQuery(categoryId);
+  const transactionsQuery = useBudgetTransactionsQuery(categoryId);
+  const isLeaseClosed = useLeaseQuery().data?.is_closed;
+
+  const footer = budgetQuery.data && !isLeaseClosed && (
+    <RequestChangeButton onPress={() => navigation.navigate('BudgetRequest', { categoryId })} />
+  );
+
+  return (
+    <Screen title={budgetQuery.data?.name ?? 'Budget'} footer={footer} isScrollable={false}>
+      <QueryState query={budgetQuery} skeleton={<CategorySkeleton />}>
+        {(budget) => (
+          <TransactionList
+            query={transactionsQuery}
+            header={<CategorySummary budget={budget} isLeaseClosed={isLeaseClosed} />}
+            onRefresh={() => invalidateTopics('budgets')}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

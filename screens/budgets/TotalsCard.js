@@ -1,0 +1,46 @@
+import dayjs from 'dayjs';
+import { StyleSheet } from 'react-native';
+
+import Card from '../../components/Card';
+import Figure from '../../components/Figure';
+import useIsNarrow from '../../hooks/useIsNarrow';
+import { spacing } from '../../styles/theme';
+import { formatWholeDollars } from '../../utils/money';
+import { describeRemaining } from './budgetText';
+import SpendDonut from './SpendDonut';
+
+const MIN_FULL_SIZE_WIDTH = 360;
+const MIN_SIDE_BY_SIDE_WIDTH = 300;
+
+function describeProgress({ items, totals }) {
+  const spendText = `${formatWholeDollars(totals.spent_ytd)} of ${formatWholeDollars(totals.annual_budget)}`;
+  if (totals.elapsed_days === null) return spendText;
+  const yearLength = dayjs(items[0].year_end).diff(items[0].year_start, 'day');
+  return `${spendText} · day ${totals.elapsed_days} of ${yearLength}`;
+}
+
+export default function TotalsCard({ budgetList }) {
+  const isCompact = useIsNarrow(MIN_FULL_SIZE_WIDTH);
+  const isStacked = useIsNarrow(MIN_SIDE_BY_SIDE_WIDTH);
+  const { remaining, spent_percent: spentPercent } = budgetList.totals;
+
+  return (
+    <Card isAccent style={[styles.card, isStacked && styles.stacked]}>
+      <SpendDonut
+        percent={spentPercent}
+        color={spentPercent > 100 ? 'error' : 'primary'}
+        size={isCompact ? 92 : 112}
+      />
+      <Figure
+        {...describeRemaining(remaining)}
+        variant={isCompact ? 'heading' : 'title'}
+        note={describeProgress(budgetList)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+});

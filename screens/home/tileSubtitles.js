@@ -1,0 +1,42 @@
+import { formatShortDate } from '../../utils/dates';
+import { formatCount, formatKilometres } from '../../utils/numbers';
+import { formatPeriod } from '../statements/formatPeriod';
+
+// Each function returns {text, color?} for one tile.
+
+export function describeBudgets({ items, totals }) {
+  if (items.length === 0) return { text: 'None set up yet' };
+  if (totals.at_risk_count === 0) return { text: 'All on track' };
+  return { text: `${totals.at_risk_count} of ${items.length} at risk`, color: 'error' };
+}
+
+export function describeClaims(balance) {
+  const pendingCount = balance.pending_claims_count;
+  return { text: pendingCount === 0 ? 'None in progress' : `${pendingCount} in progress` };
+}
+
+export function describeQueuedClaims(queuedClaims) {
+  const refusedCount = queuedClaims.filter((claim) => claim.refusalCode).length;
+  if (refusedCount > 0) {
+    return { text: `${formatCount(refusedCount, 'needs', 'need')} attention`, color: 'error' };
+  }
+  return { text: `${queuedClaims.length} waiting to send`, color: 'primary' };
+}
+
+export function describeKilometres({ items, summary }) {
+  if (items.length === 0) return { text: 'No readings yet' };
+  if (summary.projected_annual_km === null) {
+    return { text: `Last read ${formatShortDate(items[0].date)}` };
+  }
+
+  if (summary.pace_difference_km === null) {
+    return { text: `${formatKilometres(summary.driven_km)} driven` };
+  }
+  const direction = summary.pace_difference_km > 0 ? 'over' : 'under';
+  return { text: `${formatKilometres(Math.abs(summary.pace_difference_km))} ${direction} pace` };
+}
+
+export function describeStatements({ items }) {
+  if (items.length === 0) return { text: 'None yet' };
+  return { text: `${formatPeriod(items[0], { isShort: true })} is ready` };
+}
