@@ -7,3 +7,5 @@ export const getLockSettingKey = (driverId) => `lock.v1.${driverId}`;
 export const PUSH_PROMPT_DISMISSED_KEY = 'push-prompt-dismissed';
 export const getQueryCacheKey = (driverId) => `query-cache.${driverId}`;
 export const getSelectedLeaseKey = (driverId) => `selected-lease.${driverId}`;
+export const getQueueKey = (driverId) => `queue.${driverId}`;
+export const getClaimDraftKey = (driverId) => `claim-draft.v1.${driverId}`;

@@ -1,4 +1,6 @@
 import { getAdapters } from '../adapters/registry';
+import { getClaimDraftKey } from '../constants/storageKeys';
+import { getDriverId } from '../stores/session.store';
 
 // Android may kill the app while the camera or the photo picker is in front. A claim form is saved
 // here for that time only.
@@ -11,21 +13,32 @@ import { getAdapters } from '../adapters/registry';
  * @property {string} [newPhotoUri] A photo that was picked and has not been read yet.
  */
 
-const getDraftKey = (driverId) => `claim-draft.v1.${driverId}`;
-
-/** @param {{routeName: string, draft: ClaimDraft}} form */
-export function saveClaimDraft(driverId, form) {
-  return getAdapters().storage.setItem(getDraftKey(driverId), JSON.stringify(form));
+export function deleteClaimDraft(driverId) {
+  return getAdapters().storage.removeItem(getClaimDraftKey(driverId));
 }
 
-export function deleteClaimDraft(driverId) {
-  return getAdapters().storage.removeItem(getDraftKey(driverId));
+/**
+ * Returns the result of `openPicker()`, and keeps `form` saved until it settles.
+ * @param {{routeName: string, draft: ClaimDraft}} form
+ */
+export async function keepClaimDraftDuring(form, openPicker) {
+  const driverId = getDriverId();
+  // The draft is only a precaution, so a phone that cannot save it still opens the picker.
+  await getAdapters()
+    .storage.setItem(getClaimDraftKey(driverId), JSON.stringify(form))
+    .catch(() => {});
+  try {
+    return await openPicker();
+  } finally {
+    await deleteClaimDraft(driverId).catch(() => {});
+  }
 }
 
 /** Returns and deletes the form that a killed app left, with the photo picked for it, or null. */
-export async function recoverClaimDraft(driverId) {
+export async function recoverClaimDraft() {
   const { camera, storage } = getAdapters();
-  const text = await storage.getItem(getDraftKey(driverId));
+  const driverId = getDriverId();
+  const text = await storage.getItem(getClaimDraftKey(driverId));
   if (text === null) return null;
 
   await deleteClaimDraft(driverId);

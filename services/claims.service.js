@@ -31,10 +31,10 @@ export function useClaimQuery(claimId) {
 }
 
 async function downloadClaimPhoto(claimId, signal) {
-  const { photoFiles } = getAdapters();
+  const { documentFiles } = getAdapters();
   const driverId = getDriverId();
-  const fileName = `${claimId}.jpg`;
-  const savedUri = await photoFiles.findDownloadUri(driverId, fileName);
+  const fileName = `claim-${claimId}.jpg`;
+  const savedUri = await documentFiles.findUri(driverId, fileName);
   if (savedUri) return savedUri;
 
   const { data } = await api.get(`/claims/${claimId}/image`, {
@@ -42,7 +42,7 @@ async function downloadClaimPhoto(claimId, signal) {
     timeout: PHOTO_TRANSFER_TIMEOUT_MS,
     signal,
   });
-  return photoFiles.saveDownload(driverId, fileName, new Uint8Array(data));
+  return documentFiles.save(driverId, fileName, new Uint8Array(data));
 }
 
 /** `data` is the URI of a local copy of the claim's photo, which is downloaded once. */

@@ -1,7 +1,10 @@
 import { getAdapters } from '../adapters/registry';
 import { restoreBalanceVisibility } from '../stores/balanceVisibility.store';
 import { deleteSelectedLease, restoreSelectedLease } from '../stores/lease.store';
+import { deleteQueue } from '../stores/queue.store';
+import { deleteClaimDraft } from './claimDraft';
 import { closeQueryCache, deleteQueryCache, openQueryCache } from './queryCache';
+import { startQueueSync, stopQueueSync } from './queueSync';
 
 // Everything that the phone keeps for one driver is opened, closed and deleted here.
 
@@ -11,11 +14,13 @@ export async function openDriverData(driverId) {
     openQueryCache(driverId),
     restoreSelectedLease(driverId),
     restoreBalanceVisibility(),
+    startQueueSync(driverId),
   ]);
 }
 
 /** Stops background work and empties memory. What is saved stays. */
 export function closeDriverData() {
+  stopQueueSync();
   closeQueryCache();
 }
 
@@ -30,5 +35,6 @@ export async function deleteDownloadedData(driverId) {
 
 /** Deletes what has not reached the server. Runs only when the driver chooses to sign out. */
 export async function deleteUnsentData(driverId) {
+  await Promise.all([deleteQueue(driverId), deleteClaimDraft(driverId)]);
   await getAdapters().photoFiles.deleteAll(driverId);
 }

@@ -36,6 +36,14 @@ const MESSAGES = {
   receipt_date_too_old: "Receipts more than 12 months old can't be claimed.",
   claim_state_conflict: 'Your provider has already made a decision on this claim.',
 
+  photo_missing: 'The photo is no longer on this phone. Add it again.',
+  photo_unavailable: "We couldn't use that photo. Try again, or choose another.",
+
+  // The offline queue.
+  queue_save_failed: "We couldn't save this on your phone. Free up some space and try again.",
+  queue_unreadable:
+    "We can't open the unsent claims and readings on this phone. Update Novalane, or sign out to delete them.",
+
   // Home charging.
   home_charging_unavailable: "Home charging claims aren't available for this lease.",
   distance_already_claimed: "You've already claimed some of this distance. Choose later readings.",

@@ -79,11 +79,6 @@ export function useQueuedReadings() {
   return useLeaseItems().filter((item) => item.kind === 'reading');
 }
 
-/** Returns how many claims and readings, of all the driver's leases, have not been accepted. */
-export function useUnsentItemCount() {
-  return useQueueStore((state) => state.items.length);
-}
-
 /** `data` is the URI of the saved photo of `item`, or null when the file is gone. */
 export function useQueuedPhotoQuery(item) {
   return useQuery({

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+
+import Chip from '../../components/Chip';
+import ListRow from '../../components/ListRow';
+import QueueChip from '../../components/QueueChip';
+import QueueRefusal from '../../components/QueueRefusal';
+import { getCategoryIcon } from '../../constants/categoryIcons';
+import { formatShortDate } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
+import { formatKilometres } from '../../utils/numbers';
+import { openFormForQueueItem } from './claimForms';
+import { CLAIM_STATES } from './claimStates';
+
+/** A row for `claim`. One that is not sent yet has its `queueItem`, and only the preview's fields. */
+export default function ClaimRow({ claim }) {
+  const navigation = useNavigation();
+  const { queueItem } = claim;
+  const isHomeCharging = claim.kind === 'home_charging';
+  const date = formatShortDate(claim.receipt_date);
+
+  return (
+    <>
+      <ListRow
+        icon={isHomeCharging ? 'home-outline' : getCategoryIcon(claim.category_name)}
+        title={isHomeCharging ? 'Home charging' : claim.category_name}
+        subtitle={isHomeCharging ? `${date} · ${formatKilometres(claim.distance_km)}` : date}
+        value={claim.amount && formatMoney(claim.amount)}
+        trailing={queueItem ? <QueueChip item={queueItem} /> : <Chip {...CLAIM_STATES[claim.state]} />}
+        onPress={() => navigation.navigate('ClaimDetail', { claimId: claim.id })}
+      />
+      {queueItem?.refusalCode && (
+        <QueueRefusal
+          item={queueItem}
+          noun="claim"
+          onEdit={() => openFormForQueueItem(navigation, queueItem)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { useMutation } from '@tanstack/react-query';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { getAdapters } from '../../adapters/registry';
+import Banner from '../../components/Banner';
+import Card from '../../components/Card';
+import FieldError from '../../components/FieldError';
+import IconDisc from '../../components/IconDisc';
+import Pill from '../../components/Pill';
+import Text from '../../components/Text';
+import { keepClaimDraftDuring } from '../../services/claimDraft';
+import { getErrorMessage } from '../../services/errorMessages';
+import { colors, spacing } from '../../styles/theme';
+import { createPhoto } from './claimForms';
+import PhotoFrame, { PHOTO_FRAME_HEIGHT } from './PhotoFrame';
+
+/**
+ * The `photo` field of a claim form. `title` names what to photograph, and `getDraft` returns what
+ * restores the form if the app is killed behind the picker.
+ */
+export default function PhotoField({ control, title, hint, getDraft }) {
+  const { camera, system } = getAdapters();
+  const { field, fieldState } = useController({
+    control,
+    name: 'photo',
+    rules: { required: `Add a photo of your ${title.toLowerCase()}.` },
+  });
+  const picker = useMutation({
+    mutationFn: (openPicker) => keepClaimDraftDuring(getDraft(), openPicker),
+    onSuccess: ({ status, uri }) => status === 'picked' && field.onChange(createPhoto(uri)),
+  });
+  const errorMessage = picker.isError
+    ? getErrorMessage({ code: 'photo_unavailable' })
+    : fieldState.error?.message;
+
+  const renderSources = (cameraLabel, libraryLabel) => (
+    <>
+      <Pill
+        icon="camera-outline"
+        label={cameraLabel}
+        isDisabled={picker.isPending}
+        onPress={() => picker.mutate(camera.takePhoto)}
+      />
+      <Pill
+        icon="images-outline"
+        label={libraryLabel}
+        isDisabled={picker.isPending}
+        onPress={() => picker.mutate(camera.pickPhoto)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <View>
+        {field.value ? (
+          <PhotoFrame uri={field.value.uri} title={title}>
+            {renderSources('Retake', 'Library')}
+          </PhotoFrame>
+        ) : (
+          <Card style={[styles.prompt, Boolean(errorMessage) && styles.invalid]}>
+            {picker.isPending ? (
+              <ActivityIndicator aria-label="Preparing your photo" size={56} />
+            ) : (
+              <IconDisc icon="scan-outline" size={56} />
+            )}
+            <Text variant="bodyStrong" align="center">
+              Add your {title.toLowerCase()}
+            </Text>
+            <Text variant="caption" color="textSecondary" align="center">
+              {hint}
+            </Text>
+            <View style={styles.sources}>{renderSources('Take photo', 'Choose from library')}</View>
+          </Card>
+        )}
+        <FieldError message={errorMessage} />
+      </View>
+      {picker.data?.status === 'denied' && (
+        <Banner
+          tone="primary"
+          icon="camera-outline"
+          title="Camera access is off"
+          message="Allow it in Settings, or choose a photo from your library."
+          actionLabel="Open Settings"
+          onAction={() => system.openSettings()}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: {
+    minHeight: PHOTO_FRAME_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+  },
+  invalid: { borderColor: colors.error },
+  sources: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
+});
