@@ -18,7 +18,7 @@ export default function ClaimSummary({ claim }) {
   const isHomeCharging = claim.kind === 'home_charging';
   return (
     <Card isAccent style={styles.card}>
-      <SplitRow style={styles.headline}>
+      <SplitRow>
         <Text variant="headline">
           {claim.amount ? formatMoney(claim.amount) : formatKilometres(claim.distance_km)}
         </Text>
@@ -59,6 +59,5 @@ export default function ClaimSummary({ claim }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  headline: { alignItems: 'center' },
   category: { flex: 1 },
 });

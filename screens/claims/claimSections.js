@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import { getToday } from '../../utils/dates';
+import { createQueueSections } from '../../utils/queueSections';
 
 /** Returns the fields of a claim that a queue `item` can supply, with the item as `queueItem`. */
 export function convertToClaim(item) {
@@ -20,20 +21,8 @@ function groupByMonthSubmitted(claims) {
 
 /** Returns the sections of the list: refused claims, waiting claims, then `claims` by month. */
 export function createClaimSections({ claims, queueItems, isOnline }) {
-  // An item whose reply was lost is in both lists until it is sent again.
-  const unsentClaims = queueItems
-    .filter((item) => !claims.some(({ id }) => id === item.id))
-    .map(convertToClaim)
-    .reverse();
-  const isRefused = (claim) => Boolean(claim.queueItem.refusalCode);
-
   return [
-    { key: 'refused', title: 'Not sent', data: unsentClaims.filter(isRefused) },
-    {
-      key: 'waiting',
-      title: isOnline ? 'Sending' : "Sends when you're back online",
-      data: unsentClaims.filter((claim) => !isRefused(claim)),
-    },
+    ...createQueueSections({ queueItems, sentRecords: claims, isOnline, convertItem: convertToClaim }),
     ...groupByMonthSubmitted(claims),
-  ].filter((section) => section.data.length > 0);
+  ];
 }
