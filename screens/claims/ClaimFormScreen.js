@@ -44,7 +44,12 @@ export default function ClaimFormScreen({
     <>
       <ErrorBanner error={saveError} />
       <InvalidFieldSummary control={form.control} />
-      <Button label={submitLabel} isLoading={isSaving} isDisabled={isBlocked} onPress={form.handleSubmit(onSubmit)} />
+      <Button
+        label={submitLabel}
+        isLoading={isSaving}
+        isDisabled={isBlocked}
+        onPress={form.handleSubmit(onSubmit)}
+      />
     </>
   );
 

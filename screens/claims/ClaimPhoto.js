@@ -15,7 +15,9 @@ export default function ClaimPhoto({ query, kind }) {
     return (
       <Banner
         icon="image-outline"
-        message={isOnline ? "We couldn't load the photo." : 'Connect to the internet to see the photo.'}
+        message={
+          isOnline ? "We couldn't load the photo." : 'Connect to the internet to see the photo.'
+        }
         actionLabel="Retry"
         onAction={() => query.refetch()}
       />

@@ -25,7 +25,9 @@ export default function ClaimRow({ claim }) {
         title={isHomeCharging ? 'Home charging' : claim.category_name}
         subtitle={isHomeCharging ? `${date} · ${formatKilometres(claim.distance_km)}` : date}
         value={claim.amount && formatMoney(claim.amount)}
-        trailing={queueItem ? <QueueChip item={queueItem} /> : <Chip {...CLAIM_STATES[claim.state]} />}
+        trailing={
+          queueItem ? <QueueChip item={queueItem} /> : <Chip {...CLAIM_STATES[claim.state]} />
+        }
         onPress={() => navigation.navigate('ClaimDetail', { claimId: claim.id })}
       />
       {queueItem?.refusalCode && (

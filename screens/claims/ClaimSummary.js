@@ -30,7 +30,12 @@ export default function ClaimSummary({ claim }) {
       </SplitRow>
       <Divider />
       <SplitRow>
-        <Figure label="Category" variant="bodyStrong" value={claim.category_name} style={styles.category} />
+        <Figure
+          label="Category"
+          variant="bodyStrong"
+          value={claim.category_name}
+          style={styles.category}
+        />
         <Figure
           label={isHomeCharging ? 'Last reading' : 'Receipt date'}
           variant="bodyStrong"

@@ -17,7 +17,10 @@ const STATE_MARKERS = {
 function listCompletedSteps({ events = [], paid_on: paidOn }) {
   return events.map(({ state, at }) => ({
     title: CLAIM_STATES[state].label,
-    detail: [formatDateTime(at), state === 'reimbursed' && paidOn && `paid ${formatShortDate(paidOn)}`]
+    detail: [
+      formatDateTime(at),
+      state === 'reimbursed' && paidOn && `paid ${formatShortDate(paidOn)}`,
+    ]
       .filter(Boolean)
       .join(' · '),
     marker: STATE_MARKERS[state] ?? COMPLETED_MARKER,

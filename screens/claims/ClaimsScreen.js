@@ -71,7 +71,12 @@ export default function ClaimsScreen({ navigation, route }) {
   const hasRows = sections.length > 0;
 
   const newClaimButton = isOffered && !isClosed && (
-    <Button isCompact icon="add" label="New claim" onPress={() => navigation.navigate('NewClaim')} />
+    <Button
+      isCompact
+      icon="add"
+      label="New claim"
+      onPress={() => navigation.navigate('NewClaim')}
+    />
   );
   const header = isOffered && (
     <>

@@ -33,7 +33,8 @@ function HomeChargingForm({ lease, budgets, homeCharging }) {
   const findReading = (readingId) => readings.find(({ id }) => id === readingId);
   const startReading = findReading(startReadingId);
   const endReading = findReading(endReadingId);
-  const distanceKm = startReading && endReading ? endReading.reading_km - startReading.reading_km : 0;
+  const distanceKm =
+    startReading && endReading ? endReading.reading_km - startReading.reading_km : 0;
   const budget = budgets.find(({ id }) => id === categoryId);
   const estimateQuery = useHomeChargingEstimateQuery({
     startReadingId,

@@ -20,8 +20,10 @@ function describeOutcome({ isReading, upload, error }) {
     const message = 'Filled in from your receipt. Check before you submit.';
     return { icon: 'checkmark-circle', color: 'success', message };
   }
-  if (upload?.ocr_amount) return { ...NOTICE, message: "We couldn't read the date. Choose it below." };
-  if (upload?.ocr_date) return { ...NOTICE, message: "We couldn't read the amount. Enter it below." };
+  if (upload?.ocr_amount)
+    return { ...NOTICE, message: "We couldn't read the date. Choose it below." };
+  if (upload?.ocr_date)
+    return { ...NOTICE, message: "We couldn't read the amount. Enter it below." };
   return { ...NOTICE, message: "We couldn't read your receipt. Enter the amount and date." };
 }
 

@@ -22,7 +22,12 @@ function groupByMonthSubmitted(claims) {
 /** Returns the sections of the list: refused claims, waiting claims, then `claims` by month. */
 export function createClaimSections({ claims, queueItems, isOnline }) {
   return [
-    ...createQueueSections({ queueItems, sentRecords: claims, isOnline, convertItem: convertToClaim }),
+    ...createQueueSections({
+      queueItems,
+      sentRecords: claims,
+      isOnline,
+      convertItem: convertToClaim,
+    }),
     ...groupByMonthSubmitted(claims),
   ];
 }

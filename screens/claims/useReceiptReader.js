@@ -32,32 +32,39 @@ export default function useReceiptReader(form, { leaseId, knownFileName }) {
     suggestValue('categoryId', upload?.suggested_category_id);
   }
 
-  const readPhoto = useEffectEvent(async (signal) => {
+  const startUpload = useEffectEvent((signal) => {
     suggestValues(null);
-    try {
-      const upload = await uploadPhoto(photo.uri, { leaseId, shouldReadReceipt: true, signal });
-      if (signal.aborted) return;
-      form.setValue('photo', { ...photo, imageKey: upload.image_key }, { shouldDirty: true });
-      suggestValues(upload);
-      setOutcome({ fileName: photo.fileName, upload });
-    } catch (error) {
-      if (!signal.aborted) setOutcome({ fileName: photo.fileName, error });
-    }
+    return uploadPhoto(photo.uri, { leaseId, shouldReadReceipt: true, signal });
+  });
+
+  const applyUpload = useEffectEvent((upload) => {
+    form.setValue('photo', { ...photo, imageKey: upload.image_key }, { shouldDirty: true });
+    suggestValues(upload);
   });
 
   useEffect(() => {
     if (!newFileName) return undefined;
     const controller = new AbortController();
-    const cancelTimer = getAdapters().clock.startTimer(() => {
-      controller.abort();
-      setOutcome({ fileName: newFileName });
-    }, OCR_TIMEOUT_MS);
-    readPhoto(controller.signal).finally(cancelTimer);
 
-    return () => {
+    /** Only the first of the reply, the failure and the timeout counts. */
+    function finishReading(result) {
+      if (controller.signal.aborted) return;
+      stopReading();
+      if (result.upload) applyUpload(result.upload);
+      setOutcome({ fileName: newFileName, ...result });
+    }
+
+    function stopReading() {
       cancelTimer();
       controller.abort();
-    };
+    }
+
+    const cancelTimer = getAdapters().clock.startTimer(() => finishReading({}), OCR_TIMEOUT_MS);
+    startUpload(controller.signal).then(
+      (upload) => finishReading({ upload }),
+      (error) => finishReading({ error }),
+    );
+    return stopReading;
   }, [newFileName]);
 
   if (!newFileName) return null;

@@ -46,7 +46,12 @@ function KilometreChart({ summary, lease }) {
       startDate={lease.start_date}
       endDate={points.at(-1)?.date > lease.end_date ? points.at(-1).date : lease.end_date}
       series={[
-        { variant: 'reference', color: 'textSecondary', label: 'Allowance', points: allowancePoints },
+        {
+          variant: 'reference',
+          color: 'textSecondary',
+          label: 'Allowance',
+          points: allowancePoints,
+        },
         { variant: 'projection', color: 'primary', points: projectedPoints },
         actual,
       ]}

@@ -49,7 +49,11 @@ export default function KilometresScreen() {
   const canAddReading = isLoaded && !lease.is_closed && lease.start_date <= getToday();
 
   const content = (
-    <QueryState query={lease ? readingsQuery : leaseQuery} isOffered={isOffered} skeleton={SKELETON}>
+    <QueryState
+      query={lease ? readingsQuery : leaseQuery}
+      isOffered={isOffered}
+      skeleton={SKELETON}
+    >
       {() => (
         <>
           <QueueBanner kinds={['reading']} noun="reading" />

@@ -31,6 +31,12 @@ export default function NewReadingForm({ lease, readings }) {
   }
 
   return (
-    <ReadingForm form={form} lease={lease} readings={readings} mutation={enqueue} onSave={saveReading} />
+    <ReadingForm
+      form={form}
+      lease={lease}
+      readings={readings}
+      mutation={enqueue}
+      onSave={saveReading}
+    />
   );
 }

@@ -35,7 +35,12 @@ function ReadingActions({ reading, onEdit }) {
   return (
     <View style={styles.actions}>
       <IconButton {...iconProps} icon="create-outline" label="Edit reading" onPress={onEdit} />
-      <IconButton {...iconProps} icon="trash-outline" label="Delete reading" onPress={askToDelete} />
+      <IconButton
+        {...iconProps}
+        icon="trash-outline"
+        label="Delete reading"
+        onPress={askToDelete}
+      />
       <Dialog
         isDestructive
         isVisible={isConfirming}

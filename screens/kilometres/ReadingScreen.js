@@ -26,7 +26,11 @@ export default function ReadingScreen({ navigation, route }) {
   const { title, hint, reading, isSent = false } = route.params;
   const [readingId] = useState(() => reading.id ?? getAdapters().system.createUuid());
   const leaseQuery = useLeaseQuery();
-  const readings = mergeReadings(useReadingsQuery().data?.items ?? [], useQueuedReadings(), readingId);
+  const readings = mergeReadings(
+    useReadingsQuery().data?.items ?? [],
+    useQueuedReadings(),
+    readingId,
+  );
   const isOnline = useIsOnline();
   const update = useUpdateReadingMutation(readingId);
   const enqueue = useEnqueueMutation();
