@@ -70,7 +70,11 @@ function IosDatePicker({ title, date, onConfirm, onDismiss, ...bounds }) {
  * `maxDate`, `onConfirm(date)` and `onDismiss`. All dates are YYYY-MM-DD.
  */
 export default function DatePicker(props) {
-  return Platform.OS === 'android' ? <AndroidDatePicker {...props} /> : <IosDatePicker {...props} />;
+  return Platform.OS === 'android' ? (
+    <AndroidDatePicker {...props} />
+  ) : (
+    <IosDatePicker {...props} />
+  );
 }
 
 const styles = StyleSheet.create({

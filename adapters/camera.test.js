@@ -72,10 +72,15 @@ test('closing the camera is a cancellation', async () => {
 test.each(['photo.heic', 'photo.png', 'photo.jpg'])(
   '%s is re-encoded as a JPEG even when it is small',
   async (fileName) => {
-    ImagePicker.launchImageLibraryAsync.mockResolvedValue(createPickerResult(`file:///${fileName}`));
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(
+      createPickerResult(`file:///${fileName}`),
+    );
     stubDecodedImage(800, 600);
 
-    expect(await camera.pickPhoto()).toEqual({ status: 'picked', uri: 'file:///cache/800-0.85.jpeg' });
+    expect(await camera.pickPhoto()).toEqual({
+      status: 'picked',
+      uri: 'file:///cache/800-0.85.jpeg',
+    });
     expect(ImageManipulator.manipulate).toHaveBeenCalledWith(`file:///${fileName}`);
   },
 );
