@@ -1,17 +1,10 @@
 import { getAdapters } from '../adapters/registry';
 import { api } from './api';
+import { calculateRetryDelay } from './backoff';
 import { invalidateTopics, queryClient } from './queryClient';
 import { expireSession } from './session.service';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
-const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 60_000;
-
-/** Doubles with each failure. The jitter spreads out the phones that one restart disconnects. */
-function calculateRetryDelay(failureCount) {
-  const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  return delayMs * (1 - Math.random() / 2);
-}
 
 /**
  * Keeps a WebSocket open for the session of `token`, and refetches what its messages name. After a

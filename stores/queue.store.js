@@ -23,11 +23,6 @@ const CLOSED_STATE = { driverId: null, items: [], isUnreadable: false };
 /** A copy of the open driver's saved queue, oldest first. The saved value is the record. */
 export const useQueueStore = create(() => CLOSED_STATE);
 
-/** Returns how many claims and readings, of all the driver's leases, have not been accepted. */
-export function useQueuedItemCount() {
-  return useQueueStore((state) => state.items.length);
-}
-
 /** A failure of the phone's own storage. `code` selects the message for the driver. */
 export class QueueError extends Error {
   constructor(code, message, options) {

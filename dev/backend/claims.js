@@ -42,7 +42,9 @@ function decideClaim(driver, claim, state, reason) {
 async function createReadings(driver, rows) {
   const readings = [];
   for (const [date, readingKm] of rows) {
-    readings.push(await driver.api.post('/readings', { id: randomUUID(), date, reading_km: readingKm }));
+    readings.push(
+      await driver.api.post('/readings', { id: randomUUID(), date, reading_km: readingKm }),
+    );
   }
   return readings;
 }

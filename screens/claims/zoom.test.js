@@ -4,7 +4,11 @@ const FRAME = { width: 400, height: 600 };
 const CENTRE = { x: 200, y: 300 };
 
 test('zooming keeps the point under the fingers still', () => {
-  expect(zoomView(FITTED_VIEW, 2, { x: 300, y: 150 }, FRAME)).toEqual({ scale: 2, x: -100, y: 150 });
+  expect(zoomView(FITTED_VIEW, 2, { x: 300, y: 150 }, FRAME)).toEqual({
+    scale: 2,
+    x: -100,
+    y: 150,
+  });
 });
 
 test('the scale stops at 6', () => {

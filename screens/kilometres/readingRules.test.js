@@ -53,14 +53,18 @@ describe('validateReadingDate', () => {
 
 describe('findReadingWarning', () => {
   test('asks about a pace over 1,000 km a day', () => {
-    expect(findReadingWarning({ date: '2026-03-31', reading_km: 120000 }, [MARCH_READING])).toEqual({
-      title: 'Is 120,000 km right?',
-      message: "That's 3,333 km a day since 20,000 km on 1 Mar.",
-    });
+    expect(findReadingWarning({ date: '2026-03-31', reading_km: 120000 }, [MARCH_READING])).toEqual(
+      {
+        title: 'Is 120,000 km right?',
+        message: "That's 3,333 km a day since 20,000 km on 1 Mar.",
+      },
+    );
   });
 
   test('does not ask about exactly 1,000 km a day', () => {
-    expect(findReadingWarning({ date: '2026-03-31', reading_km: 50000 }, [MARCH_READING])).toBeNull();
+    expect(
+      findReadingWarning({ date: '2026-03-31', reading_km: 50000 }, [MARCH_READING]),
+    ).toBeNull();
   });
 
   test('asks before replacing a reading with a lower one', () => {
@@ -86,7 +90,9 @@ describe('mergeReadings', () => {
   });
 
   test('a refused reading does not count', () => {
-    expect(mergeReadings(READINGS, [createItem({ refusalCode: 'reading_claimed' })])).toEqual(READINGS);
+    expect(mergeReadings(READINGS, [createItem({ refusalCode: 'reading_claimed' })])).toEqual(
+      READINGS,
+    );
   });
 
   test('the reading being edited is left out', () => {

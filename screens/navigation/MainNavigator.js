@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { ToastHost } from '../../components/Toasts';
 import { navigationTheme } from '../../styles/theme';
+import ClaimDraftHandler from '../claims/ClaimDraftHandler';
 import PushHandler from '../notifications/PushHandler';
 import { stackRoutes } from './routes';
 import TabNavigator from './TabNavigator';
@@ -28,6 +29,7 @@ export default function MainNavigator() {
         ))}
       </Stack.Navigator>
       {isReady && <PushHandler navigation={navigationRef} />}
+      {isReady && <ClaimDraftHandler navigation={navigationRef} />}
       <ToastHost />
     </NavigationContainer>
   );
