@@ -10,12 +10,23 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"novalane/server/internal/apperror"
+	"novalane/server/internal/civildate"
 	"novalane/server/internal/paging"
 )
 
 const codeInvalidRequest = "invalid_request"
+
+// stringFormats checks formats with the parsers that decode them, so that a refusal can name the field.
+var stringFormats = openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
+	"uuid": openapi3.NewCallbackValidator(uuid.Validate),
+	"date": openapi3.NewCallbackValidator(func(text string) error {
+		_, err := civildate.Parse(text)
+		return err
+	}),
+})
 
 func limitBody(c *gin.Context) {
 	maxBodyBytes := getOperation(c).maxBodyBytes
@@ -63,7 +74,7 @@ func decodeJSON(c *gin.Context, target any) error {
 	if err := json.Unmarshal(encoded, &document); err != nil {
 		return apperror.InvalidField("body", codeInvalidRequest, "body is not JSON: %v", err)
 	}
-	if err := getOperation(c).jsonBodySchema.VisitJSON(document); err != nil {
+	if err := getOperation(c).jsonBodySchema.VisitJSON(document, stringFormats); err != nil {
 		return describeSchemaError("body", err)
 	}
 	if fields, isObject := document.(map[string]any); isObject {

@@ -92,6 +92,23 @@ func TestClosedLeaseGetsNoReminderOrAlert(t *testing.T) {
 	require.Empty(t, f.listSent())
 }
 
+func TestOdometerReminderIsSentOnceFromThirtyFirstOfMarch(t *testing.T) {
+	f := newFixture(t)
+
+	f.runAtNineOn("2027-03-30", "2027-03-31", "2027-04-01")
+
+	require.Equal(t, []string{"2027-03-31 lease"}, f.listSent())
+}
+
+func TestOdometerReminderNeedsKilometresFeature(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.DB.Exec("UPDATE providers SET features = '{claims}'").Error)
+
+	f.runAtNineOn("2027-03-31")
+
+	require.Empty(t, f.listSent())
+}
+
 func TestEndOfLeaseRemindersGoOutAtThreeOffsets(t *testing.T) {
 	f := newFixture(t)
 

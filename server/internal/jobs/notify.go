@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -55,13 +56,15 @@ func notifyProviderDrivers(db *gorm.DB, provider model.Provider, now time.Time) 
 
 func notifyBatch(tx *gorm.DB, provider model.Provider, now time.Time, leases []model.Lease) error {
 	today := provider.DateOf(now)
+	openLeases := slices.DeleteFunc(slices.Clone(leases), func(lease model.Lease) bool { return lease.IsClosed(today) })
+	reminders, err := listOdometerReminders(tx, provider, openLeases, today)
+	if err != nil {
+		return err
+	}
 	var leaseIDs []uuid.UUID
-	var reminders []model.Notification
-	for _, lease := range leases {
-		if !lease.IsClosed(today) {
-			leaseIDs = append(leaseIDs, lease.ID)
-			reminders = append(reminders, listDueReminders(lease, today)...)
-		}
+	for _, lease := range openLeases {
+		leaseIDs = append(leaseIDs, lease.ID)
+		reminders = append(reminders, listDueReminders(lease, today)...)
 	}
 	if err := notification.Enqueue(tx, now, reminders...); err != nil {
 		return err

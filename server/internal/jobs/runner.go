@@ -46,5 +46,7 @@ func (r *Runner) Run(ctx context.Context) {
 func (r *Runner) RunAll(ctx context.Context) error {
 	return errors.Join(
 		r.notifyDrivers(ctx),
+		r.Services.Auth.DeleteExpired(ctx),
+		r.Services.Claims.DeleteUnusedUploads(ctx),
 	)
 }
