@@ -80,7 +80,7 @@ func newServices(settings config.Server, adapters Adapters) (domain.Services, er
 		BudgetRequests: &budgetrequest.Service{DB: db, Clock: serverClock},
 		Budgets:        &budget.Service{DB: db, Clock: serverClock},
 		Claims:         &claim.Service{DB: db, Clock: serverClock, Media: mediaStore, Reader: adapters.ReceiptReader},
-		Feed:           &feed.Service{DB: db, Clock: serverClock, Media: mediaStore},
+		Feed:           &feed.Service{DB: db, Clock: serverClock, Media: mediaStore, Logger: adapters.Logger},
 		Leases:         &lease.Service{DB: db, Clock: serverClock},
 		Notifications:  &notification.Service{DB: db, Clock: serverClock},
 		Odometer:       &odometer.Service{DB: db, Clock: serverClock},
