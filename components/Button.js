@@ -28,7 +28,9 @@ export default function Button({
   style,
   ...touchableProps
 }) {
-  const { labelColor, container } = VARIANTS[variant];
+  // Dimmed amber looks brown, so a disabled primary button is drawn as a secondary one.
+  const { labelColor, container } =
+    VARIANTS[isDisabled && variant === 'primary' ? 'secondary' : variant];
   return (
     <Touchable
       aria-label={label}

@@ -1,12 +1,16 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-/** A Pressable with the button role that dims while pressed or disabled. */
+/** A Pressable with the button role that dims while pressed, or disabled and not busy. */
 export default function Touchable({ style, isDisabled = false, ...pressableProps }) {
   return (
     <Pressable
       role="button"
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        isDisabled && !pressableProps['aria-busy'] && styles.disabled,
+      ]}
       {...pressableProps}
     />
   );

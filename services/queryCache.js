@@ -43,6 +43,9 @@ function shouldPersistQuery(query) {
 
 /** Loads the saved cache of `driverId` into the query client, and saves every later change. */
 export async function openQueryCache(driverId) {
+  // A request that outlived the previous session may have written to the client since it closed.
+  queryClient.removeQueries();
+
   const persister = createAsyncStoragePersister({
     storage: getAdapters().storage,
     key: getQueryCacheKey(driverId),

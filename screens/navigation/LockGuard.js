@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getAdapters } from '../../adapters/registry';
@@ -11,12 +11,17 @@ import UnlockScreen from '../auth/UnlockScreen';
 /** Copies `setting` to the server's lock_enabled, which presets Lock setup on the next phone. */
 function useLockSettingMirror(setting) {
   const isOnline = useIsOnline();
-  const { mutate: setPref } = useSetPrefMutation();
-  const hasPrefs = usePrefsQuery().data !== undefined;
+  const setPref = useSetPrefMutation();
+  const prefs = usePrefsQuery().data;
+  const canSave = isOnline && prefs !== undefined;
+
+  const saveIfChanged = useEffectEvent((isOn) => {
+    if (prefs.lock_enabled !== isOn) setPref.mutate({ name: 'lock_enabled', isOn });
+  });
 
   useEffect(() => {
-    if (setting && isOnline && hasPrefs) setPref({ name: 'lock_enabled', isOn: setting === 'on' });
-  }, [setting, isOnline, hasPrefs, setPref]);
+    if (setting && canSave) saveIfChanged(setting === 'on');
+  }, [setting, canSave]);
 }
 
 function useAppSwitcherProtection(isEnabled) {
