@@ -7,8 +7,10 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"novalane/server/dev/fake"
+	"novalane/server/dev/localissuer"
 	"novalane/server/internal/bootstrap"
 	"novalane/server/internal/model"
 	"novalane/server/internal/provider"
@@ -17,7 +19,10 @@ import (
 // controls serves the /dev routes, through which tests and the preview operate the fakes.
 type controls struct {
 	application *bootstrap.Application
+	db          *gorm.DB
 	clock       *fake.Clock
+	issuer      *localissuer.Issuer
+	pushes      *fake.PushService
 	mailer      *fake.Mailer
 	reader      *fake.StallableReader
 }
@@ -28,12 +33,24 @@ func (controls *controls) register() {
 	group.GET("/mail", controls.listMail)
 	group.PUT("/clock", controls.setClock)
 	group.PUT("/receipt-reader", controls.setReceiptReader)
+	group.GET("/pushes", controls.listPushes)
+	group.POST("/jobs/run", controls.runJobs)
+	group.POST("/identity-tokens", controls.createIdentityToken)
+	group.POST("/authorizations", controls.authorizeInBrowser)
 }
 
 func requireLoopback(c *gin.Context) {
 	if !net.ParseIP(c.RemoteIP()).IsLoopback() {
 		c.AbortWithStatus(http.StatusNotFound)
 	}
+}
+
+// abortOnError replies with the text of err unless it is nil, and reports whether it replied.
+func abortOnError(c *gin.Context, err error) bool {
+	if err != nil {
+		c.String(http.StatusUnprocessableEntity, err.Error())
+	}
+	return err != nil
 }
 
 func (controls *controls) createProvider(c *gin.Context) {
@@ -52,15 +69,27 @@ func (controls *controls) createProvider(c *gin.Context) {
 		return
 	}
 	created, feedKey, err := controls.application.Services.Providers.Create(c.Request.Context(), provider.CreateInput(body))
-	if err != nil {
-		c.String(http.StatusUnprocessableEntity, err.Error())
-		return
+	if !abortOnError(c, err) {
+		c.JSON(http.StatusCreated, gin.H{"provider_id": created.ID, "feed_key": feedKey, "staff_email": body.StaffEmail})
 	}
-	c.JSON(http.StatusCreated, gin.H{"provider_id": created.ID, "feed_key": feedKey, "staff_email": body.StaffEmail})
 }
 
 func (controls *controls) listMail(c *gin.Context) {
 	c.JSON(http.StatusOK, gin.H{"items": controls.mailer.ListMail(c.Query("to"))})
+}
+
+// listPushes waits for the outbox first, so that an empty list means that nothing is on its way.
+func (controls *controls) listPushes(c *gin.Context) {
+	if !abortOnError(c, fake.WaitForEmptyOutbox(c.Request.Context(), controls.db)) {
+		c.JSON(http.StatusOK, gin.H{"items": controls.pushes.ListPushes(c.Query("token"))})
+	}
+}
+
+func (controls *controls) runJobs(c *gin.Context) {
+	ctx := c.Request.Context()
+	if !abortOnError(c, controls.application.Jobs.RunAll(ctx)) && !abortOnError(c, fake.WaitForEmptyOutbox(ctx, controls.db)) {
+		c.Status(http.StatusNoContent)
+	}
 }
 
 func (controls *controls) setClock(c *gin.Context) {

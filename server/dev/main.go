@@ -14,6 +14,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"novalane/server/dev/fake"
+	"novalane/server/dev/localissuer"
 	"novalane/server/internal/bootstrap"
 	"novalane/server/internal/config"
 	"novalane/server/internal/receipt"
@@ -61,20 +62,27 @@ func run(ctx context.Context, options options) error {
 	publicURL := fmt.Sprintf("http://127.0.0.1:%d", listener.Addr().(*net.TCPAddr).Port)
 
 	controls := &controls{
+		db:     storage.db,
 		clock:  &fake.Clock{},
+		pushes: &fake.PushService{},
 		mailer: &fake.Mailer{OnSend: printMail},
 		reader: &fake.StallableReader{Reader: reader},
 	}
+	controls.issuer = localissuer.Start(controls.clock)
+	defer controls.issuer.Close()
 	settings := config.Server{
 		Database: storage.settings, PublicURL: publicURL, SessionSecret: sessionSecret, MediaDir: storage.mediaDirectory,
+		Identity: localissuer.Settings,
 	}
 	controls.application, err = bootstrap.NewApplication(settings, bootstrap.Adapters{
-		DB:            storage.db,
-		Clock:         controls.clock,
-		Logger:        slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
-		Mailer:        controls.mailer,
-		ReceiptReader: controls.reader,
-		Middleware:    []gin.HandlerFunc{allowPreviewOrigin()},
+		DB:                storage.db,
+		Clock:             controls.clock,
+		Logger:            slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Mailer:            controls.mailer,
+		ReceiptReader:     controls.reader,
+		PushSenders:       controls.pushes.CreateSenders(),
+		IdentityEndpoints: controls.issuer.Endpoints,
+		Middleware:        []gin.HandlerFunc{acceptSocketToken, allowPreviewOrigin()},
 	})
 	if err != nil {
 		return err
@@ -82,7 +90,11 @@ func run(ctx context.Context, options options) error {
 	controls.register()
 
 	fmt.Println("listening on", publicURL)
-	return controls.application.Serve(ctx, listener)
+	if options.isTemporary {
+		// Tests decide when jobs run, through POST /dev/jobs/run.
+		return controls.application.Serve(ctx, listener)
+	}
+	return controls.application.Serve(ctx, listener, controls.application.Jobs.Run)
 }
 
 func printMail(mail fake.Mail) { fmt.Printf("Sign-in code for %s: %s\n", mail.To, mail.Code) }

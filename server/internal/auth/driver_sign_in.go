@@ -14,6 +14,8 @@ import (
 	"novalane/server/internal/model"
 )
 
+const codeNoLease = "no_lease"
+
 // accessDaysAfterClosing is how long a driver keeps access after their last lease closes. Work addresses get reused.
 const accessDaysAfterClosing = 90
 
@@ -48,7 +50,7 @@ func (s *Service) signInDriver(ctx context.Context, condition clause.Eq) (sessio
 
 // startSession locks the driver's row, so that a concurrent change of email either precedes the match or revokes the session.
 func (s *Service) startSession(tx *gorm.DB, condition clause.Eq) (Session, error) {
-	noLeaseError := apperror.New(http.StatusNotFound, "no_lease", "no lease is held under this email address")
+	noLeaseError := apperror.New(http.StatusNotFound, codeNoLease, "no lease is held under this email address")
 	var driver model.Driver
 	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where(condition).Take(&driver).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {

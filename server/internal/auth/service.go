@@ -10,16 +10,18 @@ import (
 	"gorm.io/gorm"
 
 	"novalane/server/internal/clock"
+	"novalane/server/internal/identity"
 	"novalane/server/internal/mail"
 )
 
 // Service issues and checks sessions.
 type Service struct {
-	DB     *gorm.DB
-	Clock  clock.Clock
-	Logger *slog.Logger
-	Mailer mail.Sender
-	Secret []byte
+	DB              *gorm.DB
+	Clock           clock.Clock
+	Logger          *slog.Logger
+	Mailer          mail.Sender
+	Secret          []byte
+	IdentityClients identity.Clients
 }
 
 // computeHMAC keys the hash with the secret, so that a copy of the database does not reveal six-digit codes.

@@ -18,12 +18,16 @@ import (
 	"novalane/server/internal/domain"
 	"novalane/server/internal/feed"
 	"novalane/server/internal/httpapi"
+	"novalane/server/internal/identity"
+	"novalane/server/internal/jobs"
 	"novalane/server/internal/lease"
+	"novalane/server/internal/live"
 	"novalane/server/internal/mail"
 	"novalane/server/internal/media"
 	"novalane/server/internal/notification"
 	"novalane/server/internal/odometer"
 	"novalane/server/internal/provider"
+	"novalane/server/internal/push"
 	"novalane/server/internal/receipt"
 	"novalane/server/internal/statement"
 )
@@ -35,6 +39,10 @@ type Adapters struct {
 	Logger        *slog.Logger
 	Mailer        mail.Sender
 	ReceiptReader receipt.Reader
+	// PushSenders is keyed by platform. A platform with no sender gets no push.
+	PushSenders map[string]push.Sender
+	// IdentityEndpoints is keyed by identity provider.
+	IdentityEndpoints map[string]identity.Endpoints
 	// Middleware runs before every route.
 	Middleware []gin.HandlerFunc
 }
@@ -43,7 +51,12 @@ type Adapters struct {
 type Application struct {
 	Router   *gin.Engine
 	Services domain.Services
-	logger   *slog.Logger
+	Jobs     *jobs.Runner
+
+	logger      *slog.Logger
+	databaseURL string
+	liveHub     *live.Hub
+	dispatcher  *notification.Dispatcher
 }
 
 // NewApplication builds the services and routes. It starts nothing.
@@ -56,7 +69,9 @@ func NewApplication(settings config.Server, adapters Adapters) (*Application, er
 	if err != nil {
 		return nil, err
 	}
-	if err := httpapi.Register(router, &httpapi.Handlers{Services: services, DB: adapters.DB, Clock: adapters.Clock}); err != nil {
+	liveHub := live.NewHub(adapters.DB)
+	err = httpapi.Register(router, &httpapi.Handlers{Services: services, DB: adapters.DB, Clock: adapters.Clock, LiveHub: liveHub})
+	if err != nil {
 		return nil, err
 	}
 	err = console.Register(router, console.Dependencies{
@@ -65,7 +80,15 @@ func NewApplication(settings config.Server, adapters Adapters) (*Application, er
 	if err != nil {
 		return nil, err
 	}
-	return &Application{Router: router, Services: services, logger: adapters.Logger}, nil
+	return &Application{
+		Router:      router,
+		Services:    services,
+		Jobs:        &jobs.Runner{DB: adapters.DB, Clock: adapters.Clock, Logger: adapters.Logger, Services: services},
+		logger:      adapters.Logger,
+		databaseURL: settings.Database.URL,
+		liveHub:     liveHub,
+		dispatcher:  notification.NewDispatcher(adapters.DB, adapters.Clock, adapters.Logger, adapters.PushSenders),
+	}, nil
 }
 
 func newServices(settings config.Server, adapters Adapters) (domain.Services, error) {
@@ -75,7 +98,7 @@ func newServices(settings config.Server, adapters Adapters) (domain.Services, er
 	}
 	db, serverClock := adapters.DB, adapters.Clock
 	return domain.Services{
-		Auth:           &auth.Service{DB: db, Clock: serverClock, Logger: adapters.Logger, Mailer: adapters.Mailer, Secret: []byte(settings.SessionSecret)},
+		Auth:           newAuthService(settings, adapters),
 		Balances:       &balance.Service{DB: db, Clock: serverClock},
 		BudgetRequests: &budgetrequest.Service{DB: db, Clock: serverClock},
 		Budgets:        &budget.Service{DB: db, Clock: serverClock},
@@ -87,4 +110,12 @@ func newServices(settings config.Server, adapters Adapters) (domain.Services, er
 		Providers:      &provider.Service{DB: db, Clock: serverClock},
 		Statements:     &statement.Service{DB: db, Clock: serverClock, Media: mediaStore},
 	}, nil
+}
+
+func newAuthService(settings config.Server, adapters Adapters) *auth.Service {
+	callbackURL := settings.PublicURL + httpapi.OAuthCallbackPath
+	return &auth.Service{
+		DB: adapters.DB, Clock: adapters.Clock, Logger: adapters.Logger, Mailer: adapters.Mailer, Secret: []byte(settings.SessionSecret),
+		IdentityClients: identity.NewClients(settings.Identity, adapters.IdentityEndpoints, callbackURL, adapters.Clock),
+	}
 }

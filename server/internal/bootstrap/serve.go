@@ -6,9 +6,12 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"sync"
 	"time"
 
 	"golang.org/x/sync/errgroup"
+
+	"novalane/server/internal/live"
 )
 
 const (
@@ -20,8 +23,33 @@ const (
 	maxHeaderBytes  = 32 << 10
 )
 
-// Serve answers requests on listener until ctx is done, and then lets the running requests finish.
-func (a *Application) Serve(ctx context.Context, listener net.Listener) error {
+// Serve answers requests on listener, and runs live updates, the outbox and each of workers.
+// When ctx is done it lets the running requests finish, closes the sockets and waits for the workers.
+func (a *Application) Serve(ctx context.Context, listener net.Listener, workers ...func(context.Context)) error {
+	events := &live.Listener{DatabaseURL: a.databaseURL, Logger: a.logger, OnEvent: a.handleEvent, OnReconnect: a.liveHub.Resynchronize}
+	if err := events.Connect(context.WithoutCancel(ctx)); err != nil {
+		return errors.Join(err, listener.Close())
+	}
+	defer a.liveHub.Close()
+
+	var runningWorkers sync.WaitGroup
+	defer runningWorkers.Wait()
+	ctx, stopWorkers := context.WithCancel(ctx)
+	defer stopWorkers()
+	for _, worker := range append(workers, events.Run, a.dispatcher.Run) {
+		runningWorkers.Go(func() { worker(ctx) })
+	}
+	return a.serveHTTP(ctx, listener)
+}
+
+func (a *Application) handleEvent(event live.Event) {
+	a.liveHub.Dispatch(event)
+	if event.Topic == live.TopicNotifications {
+		a.dispatcher.Wake()
+	}
+}
+
+func (a *Application) serveHTTP(ctx context.Context, listener net.Listener) error {
 	server := &http.Server{
 		Handler:           a.Router,
 		ReadHeaderTimeout: readHeaderTimeout,

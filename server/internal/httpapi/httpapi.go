@@ -11,14 +11,16 @@ import (
 	"novalane/server/internal/apperror"
 	"novalane/server/internal/clock"
 	"novalane/server/internal/domain"
+	"novalane/server/internal/live"
 )
 
 // Handlers implements api.ServerInterface.
 type Handlers struct {
 	api.ServerInterface
 	domain.Services
-	DB    *gorm.DB
-	Clock clock.Clock
+	DB      *gorm.DB
+	Clock   clock.Clock
+	LiveHub *live.Hub
 }
 
 // Register adds the routes of the OpenAPI document to router.

@@ -27,6 +27,10 @@ const (
 	TopicNotifications  Topic = "notifications"
 )
 
+var allTopics = []Topic{
+	TopicLease, TopicBalance, TopicBudgets, TopicBudgetRequests, TopicClaims, TopicReadings, TopicStatements, TopicNotifications,
+}
+
 // topicSessionEnded has a session's ID as its audience. It closes sockets and is never sent on one.
 const topicSessionEnded Topic = "session-ended"
 

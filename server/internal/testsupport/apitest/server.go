@@ -25,13 +25,14 @@ type Server struct {
 	URL         string
 	MediaDir    string
 	Mailer      *fake.Mailer
+	Pushes      *fake.PushService
 	Reader      *fake.StallableReader
 }
 
 // Option changes the settings or the adapters of an instance before it starts.
 type Option func(*config.Server, *bootstrap.Adapters)
 
-// NewServer starts an instance on a new database.
+// NewServer starts an instance on a new database. Its jobs run only when the test calls Application.Jobs.RunAll.
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	return startInstance(testsupport.NewEnvironment(t), t.TempDir(), options)
@@ -53,7 +54,7 @@ func startInstance(environment *testsupport.Environment, mediaDirectory string, 
 	require.NoError(t, err)
 	server := &Server{
 		Environment: environment, URL: "http://" + listener.Addr().String(), MediaDir: mediaDirectory,
-		Mailer: &fake.Mailer{}, Reader: &fake.StallableReader{Reader: reader},
+		Mailer: &fake.Mailer{}, Pushes: &fake.PushService{}, Reader: &fake.StallableReader{Reader: reader},
 	}
 	settings := config.Server{
 		Database:      config.Database{URL: environment.DatabaseURL, PoolSize: testsupport.PoolSize},
@@ -66,6 +67,7 @@ func startInstance(environment *testsupport.Environment, mediaDirectory string, 
 		Clock:         environment.Clock,
 		Logger:        slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Mailer:        server.Mailer,
+		PushSenders:   server.Pushes.CreateSenders(),
 		ReceiptReader: server.Reader,
 	}
 	for _, option := range options {
@@ -103,6 +105,13 @@ func (s *Server) SignIn(driver model.Driver) *Client {
 	token, err := s.Application.Services.Auth.CreateDriverSession(s.T.Context(), driver.ID)
 	require.NoError(s.T, err)
 	return s.NewClient(token)
+}
+
+// ListPushes waits for the outbox to drain, and returns what this instance sent to deviceToken, oldest first.
+func (s *Server) ListPushes(deviceToken string) []fake.Push {
+	s.T.Helper()
+	require.NoError(s.T, fake.WaitForEmptyOutbox(s.T.Context(), s.DB))
+	return s.Pushes.ListPushes(deviceToken)
 }
 
 // Account is a signed-in driver with one lease, and the feed of their provider.
