@@ -6,14 +6,11 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"novalane/server/dev/fake"
 	"novalane/server/dev/localissuer"
 	"novalane/server/internal/bootstrap"
-	"novalane/server/internal/model"
-	"novalane/server/internal/provider"
 )
 
 // controls serves the /dev routes, through which tests and the preview operate the fakes.
@@ -51,27 +48,6 @@ func abortOnError(c *gin.Context, err error) bool {
 		c.String(http.StatusUnprocessableEntity, err.Error())
 	}
 	return err != nil
-}
-
-func (controls *controls) createProvider(c *gin.Context) {
-	body := struct {
-		Name       string         `json:"name"`
-		StaffEmail string         `json:"staff_email"`
-		Features   model.Features `json:"features"`
-		TimeZone   string         `json:"time_zone"`
-	}{
-		Name:       "Example Leasing",
-		StaffEmail: "staff-" + uuid.NewString() + "@example.com",
-		Features:   append(model.Features{}, model.AllFeatures...),
-		TimeZone:   provider.DefaultTimeZone,
-	}
-	if c.BindJSON(&body) != nil {
-		return
-	}
-	created, feedKey, err := controls.application.Services.Providers.Create(c.Request.Context(), provider.CreateInput(body))
-	if !abortOnError(c, err) {
-		c.JSON(http.StatusCreated, gin.H{"provider_id": created.ID, "feed_key": feedKey, "staff_email": body.StaffEmail})
-	}
 }
 
 func (controls *controls) listMail(c *gin.Context) {

@@ -102,13 +102,13 @@ func newServices(settings config.Server, adapters Adapters) (domain.Services, er
 		Balances:       &balance.Service{DB: db, Clock: serverClock},
 		BudgetRequests: &budgetrequest.Service{DB: db, Clock: serverClock},
 		Budgets:        &budget.Service{DB: db, Clock: serverClock},
-		Claims:         &claim.Service{DB: db, Clock: serverClock, Media: mediaStore, Reader: adapters.ReceiptReader},
+		Claims:         &claim.Service{DB: db, Clock: serverClock, Logger: adapters.Logger, Media: mediaStore, Reader: adapters.ReceiptReader},
 		Feed:           &feed.Service{DB: db, Clock: serverClock, Media: mediaStore, Logger: adapters.Logger},
 		Leases:         &lease.Service{DB: db, Clock: serverClock},
 		Notifications:  &notification.Service{DB: db, Clock: serverClock},
 		Odometer:       &odometer.Service{DB: db, Clock: serverClock},
 		Providers:      &provider.Service{DB: db, Clock: serverClock},
-		Statements:     &statement.Service{DB: db, Clock: serverClock, Media: mediaStore},
+		Statements:     &statement.Service{DB: db, Clock: serverClock, Logger: adapters.Logger, Media: mediaStore},
 	}, nil
 }
 
