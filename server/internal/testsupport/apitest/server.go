@@ -5,6 +5,7 @@ import (
 	"context"
 	"log/slog"
 	"net"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -27,6 +28,8 @@ type Server struct {
 	Mailer      *fake.Mailer
 	Pushes      *fake.PushService
 	Reader      *fake.StallableReader
+	// Stop shuts the instance down before the test ends.
+	Stop func()
 }
 
 // Option changes the settings or the adapters of an instance before it starts.
@@ -79,10 +82,11 @@ func startInstance(environment *testsupport.Environment, mediaDirectory string, 
 	ctx, cancel := context.WithCancel(context.Background())
 	serveResult := make(chan error)
 	go func() { serveResult <- server.Application.Serve(ctx, listener) }()
-	t.Cleanup(func() {
+	server.Stop = sync.OnceFunc(func() {
 		cancel()
 		require.NoError(t, <-serveResult)
 	})
+	t.Cleanup(server.Stop)
 	return server
 }
 
