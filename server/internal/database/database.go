@@ -7,7 +7,9 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -25,7 +27,20 @@ const (
 
 // Open connects to databaseURL with a pool of at most poolSize connections.
 func Open(databaseURL string, poolSize int) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	return OpenWithConfig(*connectionConfig, poolSize)
+}
+
+// OpenWithConfig is Open for a parsed address.
+func OpenWithConfig(connectionConfig pgx.ConnConfig, poolSize int) (*gorm.DB, error) {
+	pool := stdlib.OpenDB(connectionConfig)
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
+	pool.SetConnMaxIdleTime(maxIdleTime)
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		// Callers log the errors that they receive; GORM's logger would print bound values.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
@@ -33,13 +48,6 @@ func Open(databaseURL string, poolSize int) (*gorm.DB, error) {
 	if err != nil {
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
-	pool, err := db.DB()
-	if err != nil {
-		return nil, err
-	}
-	pool.SetMaxOpenConns(poolSize)
-	pool.SetMaxIdleConns(poolSize)
-	pool.SetConnMaxIdleTime(maxIdleTime)
 	return db, nil
 }
 

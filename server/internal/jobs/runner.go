@@ -48,5 +48,6 @@ func (r *Runner) RunAll(ctx context.Context) error {
 		r.notifyDrivers(ctx),
 		r.Services.Auth.DeleteExpired(ctx),
 		r.Services.Claims.DeleteUnusedUploads(ctx),
+		r.Services.Feed.DiscardExpiredPreviews(ctx),
 	)
 }
