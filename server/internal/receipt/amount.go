@@ -1,6 +1,9 @@
 package receipt
 
-import "slices"
+import (
+	"maps"
+	"slices"
+)
 
 const (
 	// A label that repeats on the same amount, as on an EFTPOS slip, adds less than the first one.
@@ -28,7 +31,7 @@ func scoreAmounts(text string) scores[cents] {
 	addCashEvidence(amountScores, entries)
 	applyAdjustments(amountScores, entries)
 	// A paid invoice has a "Balance due" of 0.00.
-	delete(amountScores, 0)
+	maps.DeleteFunc(amountScores, func(amount cents, _ float64) bool { return amount == 0 || amount > maxAmount })
 	return amountScores
 }
 

@@ -37,9 +37,10 @@ const (
 
 // labelRules are tried in order, and the first match wins.
 var labelRules = []labelRule{
-	{compileWords(`saved?|savings?|points?|pts|qty|quantity|items|total item|litres|liters|volume|kwh|energy delivered|odometer|odo`), roleIgnored, 0},
+	{compileWords(`saved?|savings?|points?|pts|qty|quantity|litres|liters|volume|kwh|energy delivered|odometer|odo`), roleIgnored, 0},
 	{compileWords(`(card|account|available|remaining|opening|wallet) (balance|bal)|pre ?auth\w*|hold|limit|quoted?|estimated?|spend|win`), roleIgnored, 0},
 	{compileWords(`insured|agreed value|excess|suggested`), roleIgnored, 0},
+	{compileWords(`(oil|filter|fluid|tyre) change|(wheel|fit|and) balance`), roleOther, otherAmountWeight},
 	{compileWords(`cash ?out|cash ?back`), roleCashOut, 0},
 	{compileWords(`change`), roleChange, 0},
 	{compileWords(`(total|amount|amt) (\w+ )?(rounded|after (rounding|adj\w*|discount))|rounded total|total (` + includingWords + `) (\w+ )?surcharge`), roleFinalTotal, 6},
@@ -53,6 +54,7 @@ var labelRules = []labelRule{
 	// These precede either the total or its GST. reclassifyIncludedTax tells the two apart.
 	{compileWords(`total.* (includes|included)`), roleTotal, 1.5},
 	{compileWords(`(total|amount|amt|price|due|paid).* (` + includingWords + `)`), roleTotal, 4},
+	{compileWords(`(` + taxWords + `) inc\w* (total|amount|price)`), roleTotal, 4},
 	{compileWords(`total (\w+ ){2,}(` + taxWords + `)`), roleTotal, 2.5},
 	{compileWords(`gst|g s t|vat|taxes|tax( \w\w?)*$|tax (total|amount|amt)|total tax`), roleTax, 0},
 	{compileWords(`(labour|labor|parts|sundries|sublet|consumables|fuel|shop) total|total (labour|labor|parts|sundries|sublet|consumables|fuel|shop)`), roleSubtotal, 1},

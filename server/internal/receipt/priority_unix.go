@@ -8,7 +8,7 @@ import (
 )
 
 // tesseractNiceness lets the server's requests and PostgreSQL take the CPU from Tesseract.
-const tesseractNiceness = 5
+const tesseractNiceness = 10
 
 func lowerPriority(process *os.Process) {
 	// This fails when the process has exited or the server's own niceness is higher, and both are harmless.

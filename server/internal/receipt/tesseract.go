@@ -43,6 +43,12 @@ func (r recognition) isLegible() bool {
 	return float64(r.confidentWordCount) > minConfidentShare*float64(r.wordCount)
 }
 
+// tesseract runs the program at path.
+type tesseract struct {
+	path          string
+	isLowPriority bool
+}
+
 // findTesseract returns the path of a tesseract program that has the English data.
 func findTesseract() (string, error) {
 	path, err := exec.LookPath("tesseract")
@@ -61,9 +67,9 @@ func findTesseract() (string, error) {
 	return path, nil
 }
 
-// runTesseract recognises page as one block of text. The process is killed when ctx ends.
-func runTesseract(ctx context.Context, path string, page *image.Gray) (recognition, error) {
-	command := exec.CommandContext(ctx, path, "stdin", "stdout", "-l", tesseractLanguage, "--psm", "6", "--dpi", "300",
+// recognizePage reads page as one block of text. The process is killed when ctx ends.
+func (t tesseract) recognizePage(ctx context.Context, page *image.Gray) (recognition, error) {
+	command := exec.CommandContext(ctx, t.path, "stdin", "stdout", "-l", tesseractLanguage, "--psm", "6", "--dpi", "300",
 		"-c", "tessedit_do_invert=0", "-c", "tessedit_create_tsv=1")
 	// Without the limit each process starts four spinning threads, which is slower under any load.
 	command.Env = append(os.Environ(), "OMP_THREAD_LIMIT=1")
@@ -72,14 +78,16 @@ func runTesseract(ctx context.Context, path string, page *image.Gray) (recogniti
 	command.Stdout, command.Stderr = &stdout, &stderr
 	err := command.Start()
 	if err == nil {
-		lowerPriority(command.Process)
+		if t.isLowPriority {
+			lowerPriority(command.Process)
+		}
 		err = command.Wait()
 	}
 	if err != nil && ctx.Err() != nil {
 		return recognition{}, ctx.Err()
 	}
 	if err != nil {
-		return recognition{}, fmt.Errorf("run %s: %w: %s", path, err, bytes.TrimSpace(stderr.Bytes()))
+		return recognition{}, fmt.Errorf("run %s: %w: %s", t.path, err, bytes.TrimSpace(stderr.Bytes()))
 	}
 	return parseTSV(stdout.String()), nil
 }

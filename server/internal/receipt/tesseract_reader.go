@@ -25,7 +25,7 @@ const maxParallelPasses = 2
 
 // TesseractReader is the Reader that runs the tesseract program. Its limits cover all calls, so a server shares one.
 type TesseractReader struct {
-	path string
+	tesseract tesseract
 	// coreSlots limits all of the reader's work: preparing an image and running Tesseract each hold one slot.
 	coreSlots *semaphore.Weighted
 	// preparationSlots keeps one core free of image preparation, which runs at the priority of the other routes.
@@ -43,10 +43,12 @@ func NewTesseractReader() (*TesseractReader, error) {
 }
 
 // newTesseractReader leaves one core to the rest of the server, unless a single receipt would be slower for it.
+// In that case Tesseract may use every core, and runs at a low priority instead.
 func newTesseractReader(path string, coreCount int) *TesseractReader {
+	slotCount := max(coreCount-1, min(coreCount, maxParallelPasses))
 	return &TesseractReader{
-		path:             path,
-		coreSlots:        semaphore.NewWeighted(int64(max(coreCount-1, min(coreCount, maxParallelPasses)))),
+		tesseract:        tesseract{path: path, isLowPriority: slotCount == coreCount},
+		coreSlots:        semaphore.NewWeighted(int64(slotCount)),
 		preparationSlots: semaphore.NewWeighted(int64(max(coreCount-1, 1))),
 	}
 }
@@ -124,7 +126,7 @@ func (r *TesseractReader) runRound(ctx context.Context, page preprocess.Page, va
 	var passes errgroup.Group
 	for index := range recognitions {
 		passes.Go(func() (err error) {
-			recognitions[index], err = runTesseract(ctx, r.path, page.Render(variants[index]))
+			recognitions[index], err = r.tesseract.recognizePage(ctx, page.Render(variants[index]))
 			return err
 		})
 	}

@@ -27,7 +27,7 @@ var topicKeywords = []struct {
 	{TopicServicing, compileWords(`(oil|air|cabin|pollen|fuel) filter|spark plugs?|sump plug`), 2},
 	{TopicServicing, compileWords(`brake (pads?|fluid|rotors?|discs?)|timing belt|engine oil|oil change`), 1.5},
 	{TopicServicing, compileWords(`labour|workshop|mechanical|technician|repairs?`), 1},
-	{TopicServicing, compileWords(`servicing|next service|service advisor`), 1},
+	{TopicServicing, compileWords(`service|servicing`), 1},
 
 	{TopicTyres, regexp.MustCompile(`\b\d{3} ?/ ?\d\d ?z?r ?\d\d`), 5},
 	{TopicTyres, compileWords(`t[yi]res?`), 2},

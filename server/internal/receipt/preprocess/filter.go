@@ -47,12 +47,17 @@ func filterRowsAndTranspose(source *image.Gray, radius int, filter func(window [
 	return result
 }
 
+// closeDarkGaps is a morphological closing: it removes dark areas narrower than 2*radius+1 pixels.
+func closeDarkGaps(source *image.Gray, radius int) *image.Gray {
+	return filterBothAxes(filterBothAxes(source, radius, slices.Max), radius, slices.Min)
+}
+
 // flattenLighting divides source by its background, so that paper is white in light and in shadow.
 // A dark area wider than about maxStrokeWidth counts as background, which also turns the table white.
 func flattenLighting(source *image.Gray, maxStrokeWidth int) *image.Gray {
-	const closingRadius, smoothingFactor, noiseFloor = 3, 2, 3
+	const closingRadius, smoothingFactor = 3, 2
 	blocks := shrinkToBrightest(shrink(source, smoothingFactor), max(maxStrokeWidth/(2*closingRadius*smoothingFactor), 1))
-	closed := filterBothAxes(filterBothAxes(blocks, closingRadius, slices.Max), closingRadius, slices.Min)
+	closed := closeDarkGaps(blocks, closingRadius)
 	// Dividing by a background much darker than the paper would amplify the table's texture into shapes.
 	minBackground := max(int(slices.Max(closed.Pix))*3/5, 1)
 	width, height := getSize(source)
@@ -61,9 +66,25 @@ func flattenLighting(source *image.Gray, maxStrokeWidth int) *image.Gray {
 		row := getRow(result, y)
 		for x, value := range getRow(source, y) {
 			background := int(row[x])
-			darkness := max(background-int(value)-noiseFloor, 0) * white / max(background, minBackground)
+			darkness := max(background-int(value), 0) * white / max(background, minBackground)
 			row[x] = uint8(white - darkness) //nolint:gosec // darkness is between 0 and white.
 		}
+	}
+	return result
+}
+
+// suppressTexture lightens the areas that have no clean background. Even in dense print, a quarter of the pixels
+// are blank paper. On wood or fabric they are not, and their darkness tells how deep the texture is.
+// It also thins faded print, so it serves to find the text and not to read it.
+func suppressTexture(flattened *image.Gray, blockSize int) *image.Gray {
+	const textureDepthRatio = 4
+	// The closing spares single blocks that bold print has filled.
+	blocks := closeDarkGaps(shrinkToUpperQuartile(flattened, blockSize), 1)
+	width, height := getSize(flattened)
+	result := resize(blocks, width, height)
+	for index, quartile := range result.Pix {
+		textureDepth := textureDepthRatio * int(white-quartile)
+		result.Pix[index] = uint8(min(int(flattened.Pix[index])+textureDepth, white)) //nolint:gosec // The value is between 0 and white.
 	}
 	return result
 }

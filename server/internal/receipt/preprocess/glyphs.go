@@ -33,10 +33,11 @@ type glyph struct {
 }
 
 // inkThresholds suit bold, ordinary and faded print.
-var inkThresholds = []uint8{165, 205, 232, 245}
+var inkThresholds = []uint8{165, 205, 228, 242}
 
 // findGlyphs returns the character shapes in an evenly lit image, at the threshold that shows the most words.
-// Weighting by size ranks whole characters above both their fragments and merged groups of them.
+// Weighting by size ranks whole characters above both their fragments and merged groups of them,
+// and weighting by darkness ranks print above the faint texture of a table.
 func findGlyphs(flattened *image.Gray) []glyph {
 	var bestGlyphs []glyph
 	bestScore := 0.0
@@ -45,6 +46,7 @@ func findGlyphs(flattened *image.Gray) []glyph {
 		for _, g := range selectWordGlyphs(glyphs) {
 			score += g.size * math.Sqrt(g.size)
 		}
+		score *= math.Sqrt(float64(white - threshold))
 		if score > bestScore {
 			bestGlyphs, bestScore = glyphs, score
 		}

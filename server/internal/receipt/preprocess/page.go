@@ -52,7 +52,11 @@ func FindPage(ctx context.Context, jpeg []byte) (Page, error) {
 
 	width, height := getSize(photo)
 	analysisFactor := int(math.Ceil(math.Sqrt(float64(width*height) / maxAnalysisPixels)))
-	glyphs := findGlyphs(flattenLighting(blur(shrink(photo, analysisFactor), analysisBlur), analysisStrokeWidth))
+	flattened := flattenLighting(blur(shrink(photo, analysisFactor), analysisBlur), analysisStrokeWidth)
+	if err := ctx.Err(); err != nil {
+		return Page{}, err
+	}
+	glyphs := findGlyphs(suppressTexture(flattened, 2*analysisStrokeWidth))
 	if len(selectWordGlyphs(glyphs)) < minWordGlyphCount {
 		return Page{}, ErrNoText
 	}
@@ -77,7 +81,8 @@ func cropText(photo *image.Gray, text layout, analysisFactor float64) *image.Gra
 	}
 	page := flattenLighting(resample(source, int(width*scale), int(height*scale), locate), pageGlyphHeight)
 	whitenOutside(page, source.Rect, locate)
-	return page
+	const sensorNoise = 3
+	return mapPixels(page, func(value uint8) uint8 { return min(value, white-sensorNoise) + sensorNoise })
 }
 
 // whitenOutside clears the pixels of page that lie beyond the edge of the photo.

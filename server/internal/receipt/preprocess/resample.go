@@ -50,6 +50,23 @@ func shrinkToBrightest(source *image.Gray, factor int) *image.Gray {
 	})
 }
 
+// shrinkToUpperQuartile replaces each square of factor by factor pixels with the value that a quarter of them reach.
+func shrinkToUpperQuartile(source *image.Gray, factor int) *image.Gray {
+	return reduceBlocks(source, factor, func(left, top, right, bottom int) uint8 {
+		var histogram [white + 1]int
+		for y := top; y < bottom; y++ {
+			for _, value := range getRow(source, y)[left:right] {
+				histogram[value]++
+			}
+		}
+		quartile := uint8(white)
+		for remaining := (right - left) * (bottom - top) / 4; remaining > histogram[quartile]; quartile-- {
+			remaining -= histogram[quartile]
+		}
+		return quartile
+	})
+}
+
 func reduceBlocks(source *image.Gray, factor int, reduce func(left, top, right, bottom int) uint8) *image.Gray {
 	width, height := getSize(source)
 	result := newGray(divideRoundingUp(width, factor), divideRoundingUp(height, factor))
@@ -81,9 +98,9 @@ func interpolate(source *image.Gray, position point) uint8 {
 	top, bottomWeight := splitCoordinate(position.y, height)
 	right := min(left+1, width-1)
 	topRow, bottomRow := getRow(source, top), getRow(source, min(top+1, height-1))
-	topValue := float64(topRow[left])*(1-rightWeight) + float64(topRow[right])*rightWeight
-	bottomValue := float64(bottomRow[left])*(1-rightWeight) + float64(bottomRow[right])*rightWeight
-	return uint8(topValue*(1-bottomWeight) + bottomValue*bottomWeight + 0.5)
+	topValue := blend(float64(topRow[left]), float64(topRow[right]), rightWeight)
+	bottomValue := blend(float64(bottomRow[left]), float64(bottomRow[right]), rightWeight)
+	return uint8(blend(topValue, bottomValue, bottomWeight) + 0.5)
 }
 
 // splitCoordinate returns the pixel whose centre precedes coordinate, and the distance from that centre.
@@ -95,7 +112,31 @@ func splitCoordinate(coordinate float64, size int) (index int, fraction float64)
 	return min(index, size-1), coordinate - 0.5 - float64(index)
 }
 
+// resize scales source by linear interpolation, first between rows and then along them.
 func resize(source *image.Gray, width, height int) *image.Gray {
-	stepX, stepY := float64(source.Rect.Dx())/float64(width), float64(source.Rect.Dy())/float64(height)
-	return resample(source, width, height, func(x, y float64) point { return point{x * stepX, y * stepY} })
+	sourceWidth, sourceHeight := getSize(source)
+	result := newGray(width, height)
+	width, height = getSize(result)
+	lefts, rightWeights := make([]int, width), make([]float64, width)
+	for x := range width {
+		lefts[x], rightWeights[x] = splitCoordinate((float64(x)+0.5)*float64(sourceWidth)/float64(width), sourceWidth)
+	}
+	blendedRow := make([]float64, sourceWidth+1)
+	for y := range height {
+		top, bottomWeight := splitCoordinate((float64(y)+0.5)*float64(sourceHeight)/float64(height), sourceHeight)
+		bottomRow := getRow(source, min(top+1, sourceHeight-1))
+		for x, value := range getRow(source, top) {
+			blendedRow[x] = blend(float64(value), float64(bottomRow[x]), bottomWeight)
+		}
+		blendedRow[sourceWidth] = blendedRow[sourceWidth-1]
+		row := getRow(result, y)
+		for x, left := range lefts {
+			row[x] = uint8(blend(blendedRow[left], blendedRow[left+1], rightWeights[x]) + 0.5)
+		}
+	}
+	return result
+}
+
+func blend(first, second, secondWeight float64) float64 {
+	return first + (second-first)*secondWeight
 }
