@@ -75,7 +75,8 @@ func NewApplication(settings config.Server, adapters Adapters) (*Application, er
 		return nil, err
 	}
 	err = console.Register(router, console.Dependencies{
-		Services: services, DB: adapters.DB, Clock: adapters.Clock, Logger: adapters.Logger, PublicURL: settings.PublicURL,
+		Services: services, DB: adapters.DB, Clock: adapters.Clock, PublicURL: settings.PublicURL,
+		HandleUnknownRoute: httpapi.HandleUnknownRoute,
 	})
 	if err != nil {
 		return nil, err

@@ -2,6 +2,8 @@ package lease
 
 import (
 	"context"
+	"database/sql"
+	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
@@ -12,10 +14,13 @@ import (
 	"novalane/server/internal/paging"
 )
 
-// These expressions are those of the trigram indexes leases_search_idx and drivers_search_idx.
+// MaxMatchCount bounds the work of FindMatches.
+const MaxMatchCount = 200
+
+// These conditions repeat the expressions of the trigram indexes leases_search_idx and drivers_search_idx.
 const (
-	leaseSearchText  = `replace(l.lease_ref || '|' || l.rego, ' ', '')`
-	driverSearchText = `(coalesce(d.name, '') || '|' || coalesce(d.email, '') || '|' || d.driver_ref)`
+	leaseCondition  = `replace(l.lease_ref || '|' || l.rego, ' ', '') ILIKE @lease_pattern`
+	driverCondition = `(coalesce(d.name, '') || '|' || coalesce(d.email, '') || '|' || d.driver_ref) ILIKE @driver_pattern`
 )
 
 // Row is a lease with its driver's details.
@@ -31,13 +36,42 @@ var byReference = paging.Order[Row, string]{
 	GetKey: func(row Row) (string, uuid.UUID) { return row.LeaseRef, row.ID },
 }
 
-// Search returns a page of the provider's leases that MatchSearch selects, by reference. Empty text selects all.
+// Matches holds the leases that a search found. IsPartial is set when there are more than MaxMatchCount.
+type Matches struct {
+	LeaseIDs  []uuid.UUID
+	IsPartial bool
+}
+
+// FindMatches returns the provider's leases whose reference, rego, or driver's name, email or reference contains text.
+// Case is ignored, and so are spaces in a lease reference or rego.
+func (s *Service) FindMatches(ctx context.Context, providerID uuid.UUID, text string) (Matches, error) {
+	leaseIDs := []uuid.UUID{}
+	err := s.DB.WithContext(ctx).Raw(`
+		(SELECT l.id FROM leases l WHERE l.provider_id = @provider_id AND `+leaseCondition+` LIMIT @limit)
+		UNION
+		(SELECT l.id FROM drivers d JOIN leases l ON l.driver_id = d.id WHERE d.provider_id = @provider_id AND `+driverCondition+` LIMIT @limit)`,
+		buildPatterns(text), sql.Named("provider_id", providerID), sql.Named("limit", MaxMatchCount+1)).Scan(&leaseIDs).Error
+	if err != nil {
+		return Matches{}, fmt.Errorf("search leases of provider %s: %w", providerID, err)
+	}
+	return Matches{LeaseIDs: leaseIDs, IsPartial: len(leaseIDs) > MaxMatchCount}, nil
+}
+
+// Search returns a page of the provider's leases that match text as in FindMatches, by reference. Empty text matches all.
 func (s *Service) Search(ctx context.Context, providerID uuid.UUID, text string, page paging.Request) (paging.Page[Row], error) {
 	query := s.selectRows(ctx, providerID)
-	if text != "" {
-		query = query.Where("l.id IN (?)", MatchSearch(s.DB, providerID, text))
+	if text == "" {
+		return paging.Find(query, page, byReference)
 	}
-	return paging.Find(query, page, byReference)
+	matches, err := s.FindMatches(ctx, providerID, text)
+	if err != nil {
+		return paging.Page[Row]{}, err
+	}
+	if matches.IsPartial {
+		// Common text fills a page sooner by a scan in order than by collecting and sorting every match.
+		return paging.Find(query.Where("("+leaseCondition+" OR "+driverCondition+")", buildPatterns(text)), page, byReference)
+	}
+	return paging.Find(query.Where("l.id = ANY(?)", database.Array(matches.LeaseIDs)), page, byReference)
 }
 
 // FindRow returns the provider's lease leaseID with its driver's details.
@@ -47,15 +81,11 @@ func (s *Service) FindRow(ctx context.Context, providerID, leaseID uuid.UUID) (R
 	return row, database.WrapLookupError(err, "lease", leaseID)
 }
 
-// MatchSearch returns a subquery of the IDs of the provider's leases whose reference, rego, or driver's name,
-// email or reference contains text. Case is ignored, and so are spaces in a lease reference or rego.
-func MatchSearch(db *gorm.DB, providerID uuid.UUID, text string) *gorm.DB {
-	return db.Raw(`
-		SELECT l.id FROM leases l WHERE l.provider_id = ? AND `+leaseSearchText+` ILIKE ?
-		UNION ALL
-		SELECT l.id FROM drivers d JOIN leases l ON l.driver_id = d.id WHERE d.provider_id = ? AND `+driverSearchText+` ILIKE ?`,
-		providerID, database.BuildContainsPattern(strings.ReplaceAll(text, " ", "")),
-		providerID, database.BuildContainsPattern(text))
+func buildPatterns(text string) map[string]any {
+	return map[string]any{
+		"lease_pattern":  database.BuildContainsPattern(strings.ReplaceAll(text, " ", "")),
+		"driver_pattern": database.BuildContainsPattern(text),
+	}
 }
 
 func (s *Service) selectRows(ctx context.Context, providerID uuid.UUID) *gorm.DB {

@@ -49,7 +49,7 @@ func (s *Service) UpdateSettings(ctx context.Context, actor audit.Actor, input S
 			return nil
 		}
 		if stored.Version() != version {
-			return apperror.Conflict("stale_version", "settings have changed since version %q", version)
+			return apperror.Conflict("stale_form", "settings have changed since version %q", version)
 		}
 		err := tx.Model(&provider).Updates(map[string]any{
 			"name": settings.Name, "features": settings.Features, "time_zone": settings.TimeZone,

@@ -37,7 +37,7 @@ func TestUpdateSettingsRefusesStaleVersion(t *testing.T) {
 
 	err := f.updateSettings(func(settings *provider.Settings) { settings.Name = "Renamed Leasing" })
 
-	requireErrorCode(t, "stale_version", err)
+	requireErrorCode(t, "stale_form", err)
 }
 
 func TestUpdateSettingsRefusesInvalidContactDetails(t *testing.T) {

@@ -1,0 +1,93 @@
+package console
+
+import (
+	"github.com/google/uuid"
+
+	"novalane/server/internal/apperror"
+	"novalane/server/internal/budgetrequest"
+	"novalane/server/internal/feed/cell"
+	"novalane/server/internal/model"
+	"novalane/server/internal/paging"
+)
+
+const budgetRequestsPath = basePath + "/budget-requests"
+
+type requestQueue struct {
+	paging.Page[budgetrequest.ProviderRow]
+	queuePosition
+}
+
+type requestReview struct {
+	budgetrequest.ProviderRow
+	account
+	CategoryCheck check
+}
+
+type budgetRequestsPage struct {
+	Queue  requestQueue
+	Review *requestReview
+}
+
+func (r *request) loadRequestQueue() (queue requestQueue, err error) {
+	state := model.RequestState(r.getStateFilter(string(model.RequestPending)))
+	if queue.Page, err = r.BudgetRequests.ListQueue(r.ctx, r.provider.ID, state, r.getPage()); err != nil {
+		return queue, err
+	}
+	requestIDs := make([]uuid.UUID, len(queue.Items))
+	for index, row := range queue.Items {
+		requestIDs[index] = row.ID
+	}
+	queue.queuePosition = r.findQueuePosition("request", requestIDs)
+	return queue, nil
+}
+
+func showBudgetRequests(r *request) (err error) {
+	var page budgetRequestsPage
+	if page.Queue, err = r.loadRequestQueue(); err != nil {
+		return err
+	}
+	if page.Queue.OpenID != nil {
+		if page.Review, err = r.loadRequestReview(*page.Queue.OpenID); err != nil {
+			return err
+		}
+		r.form.setDefaults(map[string]string{"next_deduction_amount": page.Review.EstimatedDeduction().String()})
+	}
+	return r.render("budget_requests", page)
+}
+
+func (r *request) loadRequestReview(requestID uuid.UUID) (*requestReview, error) {
+	row, err := r.BudgetRequests.GetForProvider(r.ctx, r.provider.ID, requestID)
+	if err != nil {
+		return nil, err
+	}
+	leaseAccount, err := r.loadAccount(row.LeaseID, row.CategoryID)
+	if err != nil {
+		return nil, err
+	}
+	return &requestReview{ProviderRow: row, account: leaseAccount, CategoryCheck: checkCategory(leaseAccount.Category)}, nil
+}
+
+func decideBudgetRequest(r *request) error {
+	// The queue is read first, while this request still has its position in it.
+	queue, err := r.loadRequestQueue()
+	if err != nil {
+		return err
+	}
+	decision := budgetrequest.Decision{State: model.RequestState(r.form.Get("state")), Reason: r.form.Get("reason")}
+	if decision.State == model.RequestApproved {
+		deduction, err := parseField(r.form, "next_deduction_amount", cell.ParseAmount)
+		if err != nil {
+			return r.refuse(err, showBudgetRequests)
+		}
+		decision.NextDeductionAmount = &deduction
+	}
+	row, err := r.BudgetRequests.Decide(r.ctx, r.provider, r.staff.Actor(), r.getID("request"), decision)
+	if apperror.HasCode(err, "request_state_conflict") {
+		err = newAlreadyDecidedError("request", string(row.State))
+	}
+	if err != nil {
+		return r.refuse(err, showBudgetRequests)
+	}
+	return r.redirectWithNotice(r.buildNextItemURL(budgetRequestsPath, queue.queuePosition),
+		"%s the %s budget change for %s.", formatLabel(row.State), row.CategoryName, getDriverName(row.Identity))
+}

@@ -1,0 +1,122 @@
+package console
+
+import (
+	"cmp"
+	"maps"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"novalane/server/internal/apperror"
+	"novalane/server/internal/claim"
+	"novalane/server/internal/model"
+	"novalane/server/internal/paging"
+)
+
+const claimsPath = basePath + "/claims"
+
+// claimQueue is a page of the claims that the URL's filters select.
+type claimQueue struct {
+	paging.Page[claim.ProviderRow]
+	queuePosition
+	Selection leaseSelection
+	Filter    claim.Filter
+}
+
+type claimReview struct {
+	claim.Review
+	account
+	Checks []check
+}
+
+type claimsPage struct {
+	Queue  claimQueue
+	Review *claimReview
+}
+
+func (r *request) loadClaimQueue() (queue claimQueue, err error) {
+	if queue.Selection, err = r.findLeaseSelection(); err != nil {
+		return queue, err
+	}
+	queue.Filter = claim.Filter{
+		State:        model.ClaimState(r.getStateFilter(string(model.ClaimSubmitted))),
+		CategoryName: r.query.Get("category"),
+		LeaseIDs:     queue.Selection.LeaseIDs,
+	}
+	if queue.Page, err = r.Claims.ListQueue(r.ctx, r.provider.ID, queue.Filter, r.getPage()); err != nil {
+		return queue, err
+	}
+	claimIDs := make([]uuid.UUID, len(queue.Items))
+	for index, row := range queue.Items {
+		claimIDs[index] = row.ID
+	}
+	queue.queuePosition = r.findQueuePosition("claim", claimIDs)
+	return queue, nil
+}
+
+// IsFiltered reports whether anything but the state narrows the queue.
+func (q claimQueue) IsFiltered() bool { return q.Filter.CategoryName != "" || q.Filter.LeaseIDs != nil }
+
+// CategoryOptions lists the categories on this page. Each lease names its own, so there is no provider-wide list.
+func (q claimQueue) CategoryOptions() []option {
+	names := map[string]bool{"": true, q.Filter.CategoryName: true}
+	for _, row := range q.Items {
+		names[row.CategoryName] = true
+	}
+	var options []option
+	for _, name := range slices.Sorted(maps.Keys(names)) {
+		options = append(options, option{Value: name, Label: cmp.Or(name, "All categories")})
+	}
+	return options
+}
+
+func showClaims(r *request) (err error) {
+	var page claimsPage
+	if page.Queue, err = r.loadClaimQueue(); err != nil {
+		return err
+	}
+	if page.Queue.OpenID != nil {
+		if page.Review, err = r.loadClaimReview(*page.Queue.OpenID); err != nil {
+			return err
+		}
+	}
+	return r.render("claims", page)
+}
+
+func (r *request) loadClaimReview(claimID uuid.UUID) (*claimReview, error) {
+	review, err := r.Claims.GetForReview(r.ctx, r.provider.ID, claimID)
+	if err != nil {
+		return nil, err
+	}
+	leaseAccount, err := r.loadAccount(review.LeaseID, review.CategoryID)
+	if err != nil {
+		return nil, err
+	}
+	return &claimReview{Review: review, account: leaseAccount, Checks: listClaimChecks(review.ProviderRow, leaseAccount)}, nil
+}
+
+func sendClaimImage(r *request) error {
+	image, err := r.Claims.OpenImageForProvider(r.ctx, r.provider.ID, r.getID("claim"))
+	if err != nil {
+		return err
+	}
+	return r.sendFile(image, "image/jpeg")
+}
+
+func decideClaim(r *request) error {
+	// The queue is read first, while this claim still has its position in it.
+	queue, err := r.loadClaimQueue()
+	if err != nil {
+		return err
+	}
+	decision := claim.Decision{State: model.ClaimState(r.form.Get("state")), Reason: r.form.Get("reason")}
+	row, err := r.Claims.Decide(r.ctx, r.provider, r.staff.Actor(), r.getID("claim"), decision)
+	if apperror.HasCode(err, "claim_state_conflict") {
+		err = newAlreadyDecidedError("claim", string(row.State))
+	}
+	if err != nil {
+		return r.refuse(err, showClaims)
+	}
+	return r.redirectWithNotice(r.buildNextItemURL(claimsPath, queue.queuePosition),
+		"%s %s for %s.", formatLabel(row.State), row.Amount.FormatCurrency(), getDriverName(row.Identity))
+}

@@ -1,0 +1,116 @@
+{{define "title"}}Claims{{end}}
+
+{{define "content"}}
+{{$queue := .Data.Queue}}
+{{$isWaiting := and (eq $queue.Filter.State "submitted") (not $queue.IsFiltered)}}
+<div class="split">
+  <section class="queue" aria-label="Queue">
+    <header>
+      <div>
+        <h1>{{formatLabel $queue.Filter.State}} claims</h1>
+        <p class="caption">{{if $isWaiting}}{{formatCount .Counts.SubmittedClaims}} waiting · oldest first{{else}}Oldest first{{end}}</p>
+      </div>
+      <form class="toolbar" action="/console/claims" role="search">
+        {{template "search-box" dict "Form" .Query "Label" "Name, email, rego or reference"}}
+        {{template "filter-select" dict "Form" .Query "Name" "state" "Label" "State" "Options" (listOptions "submitted" "Submitted" "approved" "Approved" "reimbursed" "Reimbursed" "rejected" "Rejected" "withdrawn" "Withdrawn")}}
+        {{template "filter-select" dict "Form" .Query "Name" "category" "Label" "Category" "Options" $queue.CategoryOptions}}
+      </form>
+      {{template "lease-selection" dict "Selection" $queue.Selection "ClearPath" "/console/claims"}}
+    </header>
+    <div class="queue-items">
+      <ol>
+        {{range $queue.Items}}
+        <li>
+          <a class="queue-item" href="{{$.KeepQuery (printf "/console/claims/%s" .ID)}}" {{if eq .ID $.Data.Review.ID}}aria-current="true"{{end}}>
+            <strong class="truncate">{{template "driver-name" .}}</strong>
+            <strong>{{.Amount.FormatCurrency}}</strong>
+            <span class="caption truncate">{{.CategoryName}} · {{if .Duplicates}}<span class="warning">Possible duplicate</span>{{else}}{{$.FormatAge .CreatedAt}}{{end}}</span>
+          </a>
+        </li>
+        {{end}}
+      </ol>
+      {{template "pager" .GetPageLinks "/console/claims" $queue.NextCursor}}
+    </div>
+    {{template "queue-shortcuts" dict "View" . "Path" "/console/claims" "Queue" $queue}}
+  </section>
+  <div class="split-detail">
+    {{template "notices" .}}
+    {{if .Data.Review}}
+    <div class="review">
+      {{template "receipt-viewer" .Data.Review}}
+      <div class="review-panel">
+        {{template "claim-facts" .}}
+        {{if eq .Data.Review.State "submitted"}}{{template "claim-decision" .}}
+        {{else if $queue.NextID}}<a class="button" href="{{.KeepQuery (printf "/console/claims/%s" $queue.NextID)}}">Open the next claim</a>{{end}}
+      </div>
+    </div>
+    {{else if $isWaiting}}
+    {{template "empty" dict "Icon" "check" "Tone" "success" "Title" "No claims waiting" "Text" "New claims appear here when drivers submit them."}}
+    {{else}}
+    {{template "empty" dict "Icon" "search" "Title" "No claims match" "Text" "Try another state or category, or a shorter search." "LinkPath" "/console/claims" "LinkLabel" "Clear the filters"}}
+    {{end}}
+  </div>
+</div>
+{{end}}
+
+{{define "receipt-viewer"}}
+<figure class="viewer">
+  <div class="viewer-viewport" tabindex="0" role="group" aria-label="Photo">
+    <div class="viewer-frame">
+      <img src="/console/claims/{{.ID}}/image" alt="{{if eq .Kind "home_charging"}}Odometer{{else}}Receipt{{end}} photo">
+    </div>
+  </div>
+  <div class="viewer-controls">
+    <button class="button button-quiet button-icon" data-action="zoom-out" data-shortcut="-" aria-label="Zoom out" title="Zoom out (−)">{{template "icon" "zoom-out"}}</button>
+    <output aria-label="Zoom">100%</output>
+    <button class="button button-quiet button-icon" data-action="zoom-in" data-shortcut="+ =" aria-label="Zoom in" title="Zoom in (+)">{{template "icon" "zoom-in"}}</button>
+    <button class="button button-quiet button-icon" data-action="rotate" data-shortcut="t" aria-label="Rotate" title="Rotate (T)">{{template "icon" "rotate"}}</button>
+    <a class="button button-quiet button-icon" href="/console/claims/{{.ID}}/image" target="_blank" aria-label="Open in a new tab" title="Open in a new tab">{{template "icon" "open"}}</a>
+  </div>
+  <div class="empty" hidden>
+    <span class="icon-disc tone-error">{{template "icon" "receipt"}}</span>
+    <h2>The photo didn't load</h2>
+    <p>Reload the page to try again.</p>
+  </div>
+</figure>
+{{end}}
+
+{{define "claim-facts"}}
+{{$claim := .Data.Review}}
+<div class="review-facts">
+  <section class="card card-accent" aria-label="Claim">
+    <div>
+      <div class="spread"><h2 class="headline">{{$claim.Amount.FormatCurrency}}</h2>{{template "state-chip" $claim.State}}</div>
+      <p class="caption">{{$claim.CategoryName}} · {{formatDate $claim.ReceiptDate}}</p>
+    </div>
+    <hr>
+    {{template "driver-link" $claim}}
+    <hr>
+    <dl class="figures">
+      {{template "balance-figure" $claim.Balance}}
+      <div><dt>{{$claim.CategoryName}} left</dt><dd>{{template "amount" $claim.Category.Remaining}}</dd></div>
+    </dl>
+  </section>
+  <ul class="card checks" aria-label="Checks">{{range $claim.Checks}}{{template "check" .}}{{end}}</ul>
+  {{if ne $claim.State "submitted"}}
+  <section class="card" aria-label="Timeline">
+    <dl class="details">
+      {{range $claim.Events}}<dt>{{formatLabel .State}}</dt><dd>{{$.FormatInstant .At}}</dd>{{end}}
+      {{with $claim.PaidOn}}<dt>Paid</dt><dd>{{formatDate .}}</dd>{{end}}
+    </dl>
+    {{with $claim.Reason}}<hr><p><span class="caption">Reason</span><span class="user-text">{{.}}</span></p>{{end}}
+  </section>
+  {{end}}
+</div>
+{{end}}
+
+{{define "claim-decision"}}
+<form class="stack" method="post" action="{{.KeepQuery (printf "/console/claims/%s/decision" .Data.Review.ID)}}">
+  {{template "reason-field" dict "Form" .Form "Label" "Reason (needed to reject)" "ButtonID" "reject"}}
+  <div class="button-pair">
+    <button class="button button-large button-danger" id="reject" name="state" value="rejected">Reject</button>
+    <button class="button button-large button-primary" name="state" value="approved" data-shortcut="a" aria-keyshortcuts="A">Approve</button>
+  </div>
+  <p class="caption shortcuts"><kbd>A</kbd> approve · <kbd>R</kbd> reject · <kbd>J</kbd> next · <kbd>K</kbd> back</p>
+</form>
+{{end}}

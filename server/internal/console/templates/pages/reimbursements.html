@@ -1,0 +1,58 @@
+{{define "title"}}Reimbursements{{end}}
+
+{{define "content"}}
+<div class="page">
+  <header><h1>Reimbursements</h1><p class="caption">Approved claims, oldest first. Export the ones you're paying, then mark them reimbursed.</p></header>
+  {{template "notices" .}}
+  {{if .Data.Rows}}
+  <form class="stack" method="post" action="{{.KeepQuery "/console/reimbursements"}}" data-selection>
+    <section class="card card-flush">
+      <div class="table-scroll">
+        <table>
+          <thead>
+            <tr>
+              <th class="cell-shrink"><input type="checkbox" aria-label="Select all" data-select-all></th>
+              <th>Driver</th><th>Claim</th><th><span class="visually-hidden">Flags</span></th><th class="align-end">Balance</th><th class="align-end">Amount</th>
+            </tr>
+          </thead>
+          <tbody>
+            {{range .Data.Rows}}
+            <tr>
+              <td>
+                <input type="checkbox" name="claim_id" value="{{.ID}}" data-cents="{{.Amount.Cents}}"
+                  aria-label="{{.Amount.FormatCurrency}} for {{template "driver-name" .}}" {{if $.Form.Has "claim_id" .ID.String}}checked{{end}}>
+              </td>
+              <td><a href="/console/leases/{{.LeaseID}}"><strong class="truncate">{{template "driver-name" .}}</strong></a><span class="caption truncate">{{.LeaseRef}} · {{.Rego}}</span></td>
+              <td><a href="/console/claims/{{.ID}}?state=approved">{{.CategoryName}}</a><span class="caption no-wrap">{{formatDate .ReceiptDate}}</span></td>
+              <td>
+                <div class="row">
+                  {{if .IsAboveBalance}}<span class="chip tone-error">Above balance</span>{{end}}
+                  {{if .Duplicates}}<span class="chip tone-primary">Possible duplicate</span>{{end}}
+                </div>
+              </td>
+              <td class="align-end secondary">{{with .Available}}{{template "amount" .}}{{else}}None yet{{end}}</td>
+              <td class="align-end"><strong>{{template "amount" .Amount}}</strong></td>
+            </tr>
+            {{end}}
+          </tbody>
+        </table>
+      </div>
+      {{template "pager" .GetPageLinks "/console/reimbursements" .Data.NextCursor}}
+    </section>
+    <div class="card card-accent action-bar">
+      <dl class="figures" aria-live="polite"><div><dt data-selected-count></dt><dd data-selected-total></dd></div></dl>
+      <div class="toolbar">
+        {{template "text-field" dict "Form" .Form "Name" "paid_on" "Label" "Date paid" "Type" "date"}}
+        <button class="button" formaction="/console/reimbursements/export" data-download>{{template "icon" "download"}}Export CSV</button>
+        <button class="button button-primary" data-confirm="Mark these claims reimbursed?" data-confirm-label="Yes, they're paid"
+          data-confirm-detail="The drivers are notified and their balances go down. This can't be undone.">Mark reimbursed</button>
+      </div>
+    </div>
+  </form>
+  {{else}}
+  <section class="card">
+    {{template "empty" dict "Icon" "check" "Tone" "success" "Title" "Nothing to pay" "Text" "Claims wait here between approval and payment." "LinkPath" "/console/claims?state=reimbursed" "LinkLabel" "See reimbursed claims"}}
+  </section>
+  {{end}}
+</div>
+{{end}}

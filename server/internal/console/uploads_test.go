@@ -1,0 +1,94 @@
+package console_test
+
+import (
+	"net/http"
+	"net/url"
+	"path"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"novalane/server/internal/model"
+)
+
+func (n *tenant) buildBalancesFile(available string) string {
+	return "lease_ref,available,as_of\n" + n.Lease.LeaseRef + "," + available + ",2027-01-10\n"
+}
+
+func (n *tenant) waitForImport(importID string) {
+	require.Eventually(n.server.T, func() bool {
+		record, err := n.server.Application.Services.Feed.GetImport(n.server.T.Context(), n.Provider.ID, uuid.MustParse(importID))
+		return err == nil && !record.IsWorking()
+	}, time.Minute, 20*time.Millisecond)
+}
+
+// previewBalances uploads content and returns the path of its finished preview.
+func (n *tenant) previewBalances(content string) string {
+	body := submission{fields: url.Values{"kind": {"balances"}}, files: []upload{{"balances.csv", content}}}
+	importPath := getLocation(n.admin.submit("/console/imports", body))
+	n.waitForImport(path.Base(importPath))
+	return importPath
+}
+
+func TestStatementBatchReportsEachFile(t *testing.T) {
+	owner := newTenant(t)
+	validName := owner.Lease.LeaseRef + "_2026-10-01_2026-12-31.PDF"
+
+	text := extractText(owner.admin.submit("/console/statements", submission{files: []upload{
+		{"scan.pdf", samplePDF},
+		{"L_404_2026-10-01_2026-12-31.pdf", samplePDF},
+		{owner.Lease.LeaseRef + "_2026-02-30_2026-03-31.pdf", samplePDF},
+		{validName, "not a PDF"},
+		{validName, samplePDF + strings.Repeat(" ", 20<<20)},
+		{validName, samplePDF},
+		{validName, samplePDF},
+	}}).RequireStatus(http.StatusOK))
+
+	require.Contains(t, text, "2 files saved, 5 not saved")
+	require.Regexp(t, "scan.pdf Name the file like.*No lease has this reference.*Name the file like.*isn't a complete PDF.*limit of 20 MB.*Saved.*Replaced", text)
+	require.Equal(t, 1, owner.server.CountRows("statements"))
+}
+
+func TestSingleStatementForUnknownLeaseKeepsPeriod(t *testing.T) {
+	owner := newTenant(t)
+	fields := url.Values{"lease_ref": {"L-404"}, "period_start": {"2026-10-01"}, "period_end": {"2026-12-31"}}
+
+	response := owner.admin.submit("/console/statements/new", submission{fields, []upload{{"statement.pdf", samplePDF}}})
+
+	require.Contains(t, extractText(response.RequireStatus(http.StatusUnprocessableEntity)), "No lease has this reference.")
+	require.Equal(t, "2026-12-31", findInputValue(t, response, "period_end"))
+}
+
+func TestImportWithoutFileAsksForOne(t *testing.T) {
+	owner := newTenant(t)
+
+	response := owner.admin.submit("/console/imports", submission{url.Values{"kind": {"leases"}}, []upload{}})
+
+	require.Contains(t, extractText(response.RequireStatus(http.StatusUnprocessableEntity)), "Choose a file to upload.")
+}
+
+func TestImportIsConfirmedOnce(t *testing.T) {
+	owner := newTenant(t)
+	importPath := owner.previewBalances(owner.buildBalancesFile("900"))
+	owner.admin.postForm(importPath+"/confirm", nil).RequireStatus(http.StatusSeeOther)
+	owner.waitForImport(path.Base(importPath))
+
+	response := owner.admin.postForm(importPath+"/confirm", nil)
+
+	require.Contains(t, extractText(response.RequireStatus(http.StatusConflict)), "already been confirmed or discarded")
+}
+
+func TestRunningImportShowsProgressAndRefreshes(t *testing.T) {
+	owner := newTenant(t)
+	importPath := owner.previewBalances(owner.buildBalancesFile("900"))
+	progress := map[string]any{"state": model.ImportRunning, "row_count": 5000, "processed_row_count": 2000}
+	require.NoError(t, owner.server.DB.Model(&model.Import{}).Where("id = ?", path.Base(importPath)).Updates(progress).Error)
+
+	response := owner.admin.Get(importPath)
+
+	require.Contains(t, extractText(response), "Importing… 2,000 of 5,000 rows so far.")
+	require.Contains(t, string(response.Body), `http-equiv="refresh"`)
+}
