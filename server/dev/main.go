@@ -15,6 +15,7 @@ import (
 
 	"novalane/server/dev/fake"
 	"novalane/server/dev/localissuer"
+	"novalane/server/dev/seed"
 	"novalane/server/internal/bootstrap"
 	"novalane/server/internal/config"
 	"novalane/server/internal/receipt"
@@ -88,6 +89,12 @@ func run(ctx context.Context, options options) error {
 		return err
 	}
 	controls.register()
+	if options.shouldSeed {
+		dependencies := seed.Dependencies{Services: controls.application.Services, DB: storage.db, Clock: controls.clock}
+		if err := seed.Load(ctx, dependencies, os.Stdout); err != nil {
+			return err
+		}
+	}
 
 	fmt.Println("listening on", publicURL)
 	if options.isTemporary {
