@@ -1,5 +1,4 @@
-import { useLeaseQuery } from '../services/lease.service';
-import { selectLease } from '../stores/lease.store';
+import { useLeaseQuery, useLeasesQuery } from '../services/lease.service';
 import { useQueueStore } from '../stores/queue.store';
 import Banner from './Banner';
 import ErrorBanner from './ErrorBanner';
@@ -10,19 +9,20 @@ import ErrorBanner from './ErrorBanner';
  */
 export default function QueueBanner({ kinds, noun }) {
   const { items, isUnreadable } = useQueueStore();
-  const lease = useLeaseQuery().data;
+  const selectedLeaseId = useLeaseQuery().data?.id;
+  const leases = useLeasesQuery().data?.items ?? [];
   if (isUnreadable) return <ErrorBanner error={{ code: 'queue_unreadable' }} />;
 
-  const refusedItem = items.find(
-    (item) => item.refusalCode && kinds.includes(item.kind) && item.leaseId !== lease?.id,
+  const refusedItems = items.filter((item) => item.refusalCode && kinds.includes(item.kind));
+  const otherLease = leases.find(
+    ({ id }) => id !== selectedLeaseId && refusedItems.some((item) => item.leaseId === id),
   );
-  if (!lease || !refusedItem) return null;
+  if (!selectedLeaseId || !otherLease) return null;
   return (
     <Banner
       tone="error"
       icon="alert-circle-outline"
-      message={`A ${noun} for your other car needs attention.`}
-      onPress={() => selectLease(refusedItem.leaseId)}
+      message={`A ${noun} for ${otherLease.rego} needs attention. Switch lease to see it.`}
     />
   );
 }

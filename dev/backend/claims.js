@@ -1,6 +1,8 @@
 const { execFileSync } = require('node:child_process');
 const { randomUUID } = require('node:crypto');
 
+const axios = require('axios');
+
 const { ROOT_DIRECTORY } = require('./process');
 const { getRelativeDate } = require('./rows');
 
@@ -49,4 +51,24 @@ async function createReadings(driver, rows) {
   return readings;
 }
 
-module.exports = { createClaim, createReadings, decideClaim, renderReceipt };
+/** Enters a rate for each [date, cents per kilometre] of `rows` in the console, as staff do. */
+async function enterChargingRates(backend, provider, rows) {
+  const postForm = (path, fields, headers) =>
+    axios.post(`${backend.url}/console${path}`, new URLSearchParams(fields), {
+      headers,
+      proxy: false,
+      maxRedirects: 0,
+      validateStatus: (status) => status < 400,
+    });
+
+  const email = provider.staff_email;
+  await postForm('/sign-in', { email });
+  const reply = await postForm('/sign-in/code', { email, code: await backend.getLatestCode(email) });
+  const cookie = reply.headers['set-cookie'].map((header) => header.split(';')[0]).join('; ');
+  for (const [date, centsPerKm] of rows) {
+    const rate = { effective_from: date, cents_per_km: centsPerKm };
+    await postForm('/settings/charging-rates', rate, { Cookie: cookie });
+  }
+}
+
+module.exports = { createClaim, enterChargingRates, createReadings, decideClaim, renderReceipt };

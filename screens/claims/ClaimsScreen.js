@@ -1,15 +1,20 @@
+import { StyleSheet } from 'react-native';
+
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import FreshnessBanner from '../../components/FreshnessBanner';
+import LeaseSwitcher from '../../components/LeaseSwitcher';
 import PillGroup from '../../components/PillGroup';
 import QueryState from '../../components/QueryState';
 import QueueBanner from '../../components/QueueBanner';
 import Screen from '../../components/Screen';
+import SplitRow from '../../components/SplitRow';
+import Text from '../../components/Text';
 import { useClaimsQuery } from '../../services/claims.service';
 import { useHomeChargingQuery } from '../../services/homeCharging.service';
-import { useIsFeatureOffered, useLeaseQuery } from '../../services/lease.service';
+import { useIsFeatureOffered, useLeaseQuery, useLeasesQuery } from '../../services/lease.service';
 import { useQueuedClaims } from '../../services/queue.service';
 import { useIsOnline } from '../../stores/network.store';
 import ClaimRow from './ClaimRow';
@@ -28,6 +33,21 @@ function useFilteredClaims(state) {
   const query = filteredQuery.isLoadingError && allQuery.data ? allQuery : filteredQuery;
   const claims = (query.data?.items ?? []).filter((claim) => !state || claim.state === state);
   return { query, claims };
+}
+
+/** The header has no room for the switcher beside New claim, so it has a row of its own. */
+function LeaseRow() {
+  const lease = useLeaseQuery().data;
+  const leaseCount = useLeasesQuery().data?.items.length ?? 0;
+  if (leaseCount < 2) return null;
+  return (
+    <SplitRow>
+      <Text variant="label" color="textSecondary" numberOfLines={2} style={styles.vehicle}>
+        {lease?.vehicle}
+      </Text>
+      <LeaseSwitcher />
+    </SplitRow>
+  );
 }
 
 function NoClaims({ state, isClosed }) {
@@ -80,6 +100,7 @@ export default function ClaimsScreen({ navigation, route }) {
   );
   const header = isOffered && (
     <>
+      <LeaseRow />
       <FreshnessBanner query={query} />
       <QueueBanner kinds={['receipt', 'home_charging']} noun="claim" />
       {homeCharging?.is_available && (
@@ -120,3 +141,7 @@ export default function ClaimsScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  vehicle: { flex: 1 },
+});

@@ -1,4 +1,5 @@
 import CardList from '../../components/CardList';
+import LeaseSwitcher from '../../components/LeaseSwitcher';
 import QueryState from '../../components/QueryState';
 import QueueBanner from '../../components/QueueBanner';
 import Screen from '../../components/Screen';
@@ -74,7 +75,7 @@ export default function KilometresScreen() {
   const isList = isLoaded || queueItems.length > 0;
   const refreshReadings = isOffered ? readingsQuery.refetch : undefined;
   return (
-    <Screen title="Kilometres" isScrollable={false}>
+    <Screen title="Kilometres" headerAction={<LeaseSwitcher />} isScrollable={false}>
       <CardList
         sections={sections}
         renderRow={(reading) => <ReadingRow reading={reading} />}
