@@ -63,7 +63,10 @@ async function enterChargingRates(backend, provider, rows) {
 
   const email = provider.staff_email;
   await postForm('/sign-in', { email });
-  const reply = await postForm('/sign-in/code', { email, code: await backend.getLatestCode(email) });
+  const reply = await postForm('/sign-in/code', {
+    email,
+    code: await backend.getLatestCode(email),
+  });
   const cookie = reply.headers['set-cookie'].map((header) => header.split(';')[0]).join('; ');
   for (const [date, centsPerKm] of rows) {
     const rate = { effective_from: date, cents_per_km: centsPerKm };

@@ -182,7 +182,9 @@ describe('the detail', () => {
 
     await pressButton('$82.40');
 
-    expect(await screen.findByRole('button', { name: 'View receipt full screen' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'View receipt full screen' }),
+    ).toBeOnTheScreen();
     expect(countRequests(phone, `GET /claims/${claim.id}/image`)).toBe(1);
   });
 });

@@ -19,7 +19,11 @@ const SIX_THOUSAND_KM = [
   [getRelativeDate(0), 16000],
 ];
 
-async function launchWithElectricLease({ rates = ONE_RATE, readings = SIX_THOUSAND_KM, isElectric = true } = {}) {
+async function launchWithElectricLease({
+  rates = ONE_RATE,
+  readings = SIX_THOUSAND_KM,
+  isElectric = true,
+} = {}) {
   const driver = await backend.createDriver({
     lease: { is_electric: isElectric },
     budgets: [{ category: 'Insurance' }, { category: 'Charging' }],
@@ -112,7 +116,9 @@ describe('distance that is already claimed', () => {
     await chooseReading('From reading', '10,000 km');
     await chooseReading('To reading', '16,000 km');
 
-    expect(await screen.findByText(/^You've already claimed some of this distance/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^You've already claimed some of this distance/),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Submit claim' })).toBeDisabled();
   });
 
@@ -124,7 +130,9 @@ describe('distance that is already claimed', () => {
 
     await setOnline(phone, true);
 
-    expect(await screen.findByText(/^You've already claimed some of this distance/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^You've already claimed some of this distance/),
+    ).toBeOnTheScreen();
     expect(await listServerClaims(driver)).toHaveLength(1);
   });
 

@@ -28,7 +28,10 @@ const START_DATE = getRelativeDate(-365);
 
 /** Launches on Kilometres with a lease that began 365 days ago and `readings` ([date, km]). */
 async function launchOnKilometres({ readings = [], lease, features, phone } = {}) {
-  const driver = await backend.createDriver({ features, lease: { start_date: START_DATE, ...lease } });
+  const driver = await backend.createDriver({
+    features,
+    lease: { start_date: START_DATE, ...lease },
+  });
   await createReadings(driver, readings);
   const launchedPhone = await renderApp({ driver, phone });
   await openTab('Kilometres');
@@ -41,7 +44,9 @@ async function listServerKilometres(driver) {
 }
 
 function expectServerKilometres(driver, expectedKilometres) {
-  return waitFor(async () => expect(await listServerKilometres(driver)).toEqual(expectedKilometres));
+  return waitFor(async () =>
+    expect(await listServerKilometres(driver)).toEqual(expectedKilometres),
+  );
 }
 
 describe('the figures', () => {
@@ -64,7 +69,9 @@ describe('the figures', () => {
 
     expect(await screen.findByText('17,000 km')).toBeOnTheScreen();
     expect(screen.getByText('2,000 km over pace')).toBeOnTheScreen();
-    expect(screen.getByText(/^At this pace you'll finish .* over your 45,0\d\d km allowance/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^At this pace you'll finish .* over your 45,0\d\d km allowance/),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Chart of 17,000 km driven, against/)).toBeOnTheScreen();
   });
 
@@ -77,8 +84,12 @@ describe('the figures', () => {
     test('say since when, and claim no over or under', async () => {
       await launchOnKilometres({ readings });
 
-      expect(await screen.findByText(`Driven since ${formatDate(readings[0][0])}`)).toBeOnTheScreen();
-      expect(screen.getByText("At this pace you'd drive about 15,000 km a year.")).toBeOnTheScreen();
+      expect(
+        await screen.findByText(`Driven since ${formatDate(readings[0][0])}`),
+      ).toBeOnTheScreen();
+      expect(
+        screen.getByText("At this pace you'd drive about 15,000 km a year."),
+      ).toBeOnTheScreen();
       expect(screen.queryByText(/(over|under) pace/)).toBeNull();
     });
 
@@ -95,11 +106,15 @@ describe('the figures', () => {
 
 describe('a new reading', () => {
   test('check 7: below the latest is rejected with an error', async () => {
-    const { driver, phone } = await launchOnKilometres({ readings: [[getRelativeDate(-7), 20000]] });
+    const { driver, phone } = await launchOnKilometres({
+      readings: [[getRelativeDate(-7), 20000]],
+    });
 
     await enterReading('19,500');
 
-    expect(await screen.findByText(/^This is lower than your previous reading, 20,000 km/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^This is lower than your previous reading, 20,000 km/),
+    ).toBeOnTheScreen();
     expect(await readSavedQueue(phone, driver)).toBeNull();
     expect(countRequests(phone, 'POST /readings')).toBe(0);
   });
@@ -240,7 +255,9 @@ test('only the latest reading can be deleted, after a question', async () => {
 test('a provider without kilometres shows "Not offered by your provider."', async () => {
   await launchOnKilometres({ features: ['claims'] });
 
-  expect(await screen.findByRole('heading', { name: 'Not offered by your provider.' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', { name: 'Not offered by your provider.' }),
+  ).toBeOnTheScreen();
 });
 
 test('a closed lease shows its readings and takes no new one', async () => {

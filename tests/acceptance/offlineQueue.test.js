@@ -116,9 +116,9 @@ test('claims and readings are sent in the order in which they were made', async 
   await setOnline(phone, true);
   await waitUntilQueueIsEmpty(phone, driver);
 
-  expect(phone.network.requests.filter((request) => /^POST \/(media|claims|readings)/.test(request))).toEqual(
-    ['POST /media', 'POST /claims', 'POST /readings', 'POST /media', 'POST /claims'],
-  );
+  expect(
+    phone.network.requests.filter((request) => /^POST \/(media|claims|readings)/.test(request)),
+  ).toEqual(['POST /media', 'POST /claims', 'POST /readings', 'POST /media', 'POST /claims']);
 });
 
 describe('after a 401', () => {
@@ -172,7 +172,13 @@ describe('with two leases', () => {
     const driver = await backend.createDriver();
     const { driver_ref, email } = driver.leaseRow;
     await backend.loadLease(driver.provider, {
-      lease: { driver_ref, email, vehicle: 'Kia Carnival', rego: 'OLD001', start_date: getRelativeDate(-20, "month") },
+      lease: {
+        driver_ref,
+        email,
+        vehicle: 'Kia Carnival',
+        rego: 'OLD001',
+        start_date: getRelativeDate(-20, 'month'),
+      },
     });
     const [firstLease, secondLease] = (await driver.api.get('/leases')).items;
     const { phone } = await launchOnClaims({ driver });
@@ -200,20 +206,23 @@ describe("when the phone's storage fails", () => {
   test.each([
     ['the queue', (phone) => jest.spyOn(phone.storage, 'setItem')],
     ['the photo', (phone) => jest.spyOn(phone.photoFiles, 'save')],
-  ])('a failure to save %s is shown, and the form can be submitted again', async (_name, spyOnSave) => {
-    const { phone } = await launchOnClaims();
-    await startClaim();
-    await fillClaim({ amount: '18.00' });
-    const saveSpy = spyOnSave(phone).mockRejectedValue(new Error('disk full'));
+  ])(
+    'a failure to save %s is shown, and the form can be submitted again',
+    async (_name, spyOnSave) => {
+      const { phone } = await launchOnClaims();
+      await startClaim();
+      await fillClaim({ amount: '18.00' });
+      const saveSpy = spyOnSave(phone).mockRejectedValue(new Error('disk full'));
 
-    await pressButton('Submit claim');
-    await screen.findByText(/^We couldn't save this on your phone/);
-    expect(phone.photoFiles.listPaths()).toEqual([]);
-    saveSpy.mockRestore();
-    await submitForm();
+      await pressButton('Submit claim');
+      await screen.findByText(/^We couldn't save this on your phone/);
+      expect(phone.photoFiles.listPaths()).toEqual([]);
+      saveSpy.mockRestore();
+      await submitForm();
 
-    expect(await findClaimRow('$18.00', 'Submitted')).toBeOnTheScreen();
-  });
+      expect(await findClaimRow('$18.00', 'Submitted')).toBeOnTheScreen();
+    },
+  );
 
   test.each([
     ['a later format', '{"version":2,"entries":[{"id":"a"}]}'],

@@ -40,7 +40,9 @@ const FAULTS = {
 
 function rejectWithStatus(config, status) {
   const response = { status, data: '', headers: {}, config };
-  return Promise.reject(new AxiosError('Request failed', 'ERR_BAD_RESPONSE', config, null, response));
+  return Promise.reject(
+    new AxiosError('Request failed', 'ERR_BAD_RESPONSE', config, null, response),
+  );
 }
 
 /** Applies `fault` to the first `faultCount` POSTs to `path`. */

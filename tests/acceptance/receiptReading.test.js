@@ -73,9 +73,15 @@ test('check 5: a photographed receipt is read, submitted, approved and reimburse
 
   await waitFor(() => {
     const steps = within(screen.getByTestId('claim-timeline')).getAllByText(/^\w+ed$/);
-    expect(steps.map((step) => step.props.children)).toEqual(['Submitted', 'Approved', 'Reimbursed']);
+    expect(steps.map((step) => step.props.children)).toEqual([
+      'Submitted',
+      'Approved',
+      'Reimbursed',
+    ]);
   });
-  await waitFor(async () => expect(await backend.listPushes(phone.pushGateway.token)).toHaveLength(2));
+  await waitFor(async () =>
+    expect(await backend.listPushes(phone.pushGateway.token)).toHaveLength(2),
+  );
   expect(countRequests(phone, 'POST /media')).toBe(1);
 });
 

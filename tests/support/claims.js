@@ -44,7 +44,11 @@ export async function startClaim() {
   await takePhoto();
 }
 
-export async function fillClaim({ amount = '18.00', date = getRelativeDate(-2), category = 'Fuel' } = {}) {
+export async function fillClaim({
+  amount = '18.00',
+  date = getRelativeDate(-2),
+  category = 'Fuel',
+} = {}) {
   await typeText('Amount', amount);
   await pickDate('Receipt date', date);
   await chooseOption(category);
