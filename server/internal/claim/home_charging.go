@@ -35,13 +35,13 @@ type HomeChargingInput struct {
 
 // GetHomeCharging returns the lease's rates and readings, and suggests the longest unclaimed range up to the latest reading.
 func (s *Service) GetHomeCharging(ctx context.Context, scope lease.Scope) (HomeCharging, error) {
-	charging, err := loadHomeCharging(s.DB.WithContext(ctx), scope, odometer.LoadHistory)
+	charging, err := loadHomeCharging(s.DB.WithContext(ctx), scope)
 	if err != nil || !charging.IsAvailable {
 		return charging, err
 	}
 	for _, start := range charging.Readings {
 		end := charging.Readings[len(charging.Readings)-1]
-		if estimate, err := charging.estimateRange(start, end); err == nil && !estimate.Amount.GreaterThan(maxAmount) {
+		if estimate, err := charging.estimateRange(start, end); err == nil && validateLimits(estimate.Amount, end.Date, scope.Today) == nil {
 			charging.SuggestedStartReadingID, charging.SuggestedEndReadingID = &start.ID, &end.ID
 			break
 		}
@@ -52,7 +52,7 @@ func (s *Service) GetHomeCharging(ctx context.Context, scope lease.Scope) (HomeC
 
 // EstimateHomeCharging computes the amount that a claim between two readings would have.
 func (s *Service) EstimateHomeCharging(ctx context.Context, scope lease.Scope, startReadingID, endReadingID uuid.UUID) (ChargingEstimate, error) {
-	charging, err := loadHomeCharging(s.DB.WithContext(ctx), scope, odometer.LoadHistory)
+	charging, err := loadHomeCharging(s.DB.WithContext(ctx), scope)
 	if err != nil {
 		return ChargingEstimate{}, err
 	}
@@ -63,7 +63,11 @@ func (s *Service) EstimateHomeCharging(ctx context.Context, scope lease.Scope, s
 func (s *Service) CreateHomeCharging(ctx context.Context, viewer lease.Viewer, actor audit.Actor, input HomeChargingInput) (detail Detail, isCreated bool, err error) {
 	draft := model.Claim{ID: input.ID, CategoryID: input.CategoryID, Kind: model.ClaimKindHomeCharging, ImageKey: input.ImageKey}
 	return s.createOnce(ctx, viewer, actor, draft, func(tx *gorm.DB, scope lease.Scope, claim *model.Claim) error {
-		charging, err := loadHomeCharging(tx, scope, odometer.LockHistory)
+		scope, err := odometer.LockLease(tx, scope)
+		if err != nil {
+			return err
+		}
+		charging, err := loadHomeCharging(tx, scope)
 		if err != nil {
 			return err
 		}
@@ -78,7 +82,7 @@ func (s *Service) CreateHomeCharging(ctx context.Context, viewer lease.Viewer, a
 	})
 }
 
-func loadHomeCharging(db *gorm.DB, scope lease.Scope, loadHistory func(*gorm.DB, lease.Scope) (odometer.History, error)) (HomeCharging, error) {
+func loadHomeCharging(db *gorm.DB, scope lease.Scope) (HomeCharging, error) {
 	if !scope.Lease.IsElectric || scope.Lease.IsClosed(scope.Today) || !scope.Provider.Features.Has(model.FeatureKilometres) {
 		return HomeCharging{}, nil
 	}
@@ -86,7 +90,7 @@ func loadHomeCharging(db *gorm.DB, scope lease.Scope, loadHistory func(*gorm.DB,
 	if err != nil || len(rates) == 0 {
 		return HomeCharging{}, err
 	}
-	history, err := loadHistory(db, scope)
+	history, err := odometer.LoadHistory(db, scope)
 	return HomeCharging{History: history, IsAvailable: true, Rates: rates}, err
 }
 

@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"image/jpeg"
-	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -106,7 +105,7 @@ func (s *Service) readReceipt(ctx context.Context, image []byte) receipt.Result 
 	defer cancel()
 	fields, err := s.Reader.Read(ctx, image)
 	if err != nil {
-		slog.WarnContext(ctx, "read receipt", "error", err)
+		s.Logger.WarnContext(ctx, "read receipt", "error", err)
 		return receipt.Result{}
 	}
 	return fields

@@ -90,7 +90,9 @@ func TestUploadIgnoresAmountThatNoColumnHolds(t *testing.T) {
 }
 
 func TestUploadSurvivesReaderFailure(t *testing.T) {
-	f := newFixture(t, useReader(func(context.Context) (receipt.Result, error) { return receipt.Result{}, errors.New("tesseract crashed") }))
+	f := newFixture(t, useReader(func(context.Context) (receipt.Result, error) {
+		return receipt.Result{}, errors.New("tesseract crashed")
+	}))
 
 	upload := f.uploadAndRead()
 

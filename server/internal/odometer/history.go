@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"novalane/server/internal/civildate"
 	"novalane/server/internal/database"
@@ -56,12 +57,12 @@ func LoadHistory(db *gorm.DB, scope lease.Scope) (History, error) {
 	return history, nil
 }
 
-// LockHistory reads the history of a lease, and keeps other readings and home charging claims out until tx ends.
-func LockHistory(tx *gorm.DB, scope lease.Scope) (History, error) {
-	if err := database.LockID(tx, scope.Lease.ID); err != nil {
-		return History{}, err
-	}
-	return LoadHistory(tx, scope)
+// LockLease returns scope with its lease read again under a row lock. Until tx ends, the lock holds back
+// the lease's other readings and home charging claims, and an import that would move its start.
+func LockLease(tx *gorm.DB, scope lease.Scope) (lease.Scope, error) {
+	locked := lease.Scope{Provider: scope.Provider, Today: scope.Today}
+	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&locked.Lease, "id = ?", scope.Lease.ID).Error
+	return locked, database.WrapLookupError(err, "lease", scope.Lease.ID)
 }
 
 // FindReading returns the current reading readingID.

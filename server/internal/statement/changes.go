@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"log/slog"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -126,6 +125,6 @@ func (s *Service) recordChange(tx *gorm.DB, actor audit.Actor, action string, ro
 // deleteUnusedFile only logs a failure, because the change has already committed.
 func (s *Service) deleteUnusedFile(ctx context.Context, key string) {
 	if err := s.Media.Delete(key); err != nil {
-		slog.WarnContext(ctx, "delete unused statement file", "key", key, "error", err)
+		s.Logger.WarnContext(ctx, "delete unused statement file", "key", key, "error", err)
 	}
 }
