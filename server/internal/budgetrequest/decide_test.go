@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"novalane/server/api"
+	"novalane/server/internal/live"
 	"novalane/server/internal/model"
 	"novalane/server/internal/money"
 	"novalane/server/internal/paging"
@@ -162,4 +163,13 @@ func TestQueuePrefillsDeductionWithEstimate(t *testing.T) {
 
 	require.NoError(t, err)
 	require.Equal(t, "662.40", page.Items[0].EstimatedDeduction().String())
+}
+
+func TestApprovalPublishesEveryFigureItChanges(t *testing.T) {
+	f := newFixture(t)
+	requestID := f.createRequest("3900")
+
+	topics := f.RecordTopics(f.Driver.ID, func() { f.decide(requestID, approval) })
+
+	require.Subset(t, topics, []live.Topic{live.TopicBudgetRequests, live.TopicBudgets, live.TopicLease})
 }

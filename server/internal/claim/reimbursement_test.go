@@ -12,6 +12,7 @@ import (
 	"novalane/server/api"
 	"novalane/server/internal/civildate"
 	"novalane/server/internal/claim"
+	"novalane/server/internal/live"
 	"novalane/server/internal/model"
 	"novalane/server/internal/testsupport"
 	"novalane/server/internal/testsupport/apitest"
@@ -137,4 +138,13 @@ func TestMarkReimbursedSetsEachPaidOnAndPostsNoTransaction(t *testing.T) {
 	require.Equal(t, "2027-01-10", f.getClaim(secondID).PaidOn.String())
 	require.Equal(t, model.ClaimSubmitted, f.getClaim(submittedID).State)
 	require.Zero(t, f.CountRows("transactions"))
+}
+
+func TestReimbursementPublishesEveryFigureItChanges(t *testing.T) {
+	f := newFixture(t)
+	claimID := f.createClaim("approved")
+
+	topics := f.RecordTopics(f.Driver.ID, func() { f.changeState(claimID, "reimbursed") })
+
+	require.Subset(t, topics, []live.Topic{live.TopicClaims, live.TopicBalance, live.TopicBudgets})
 }

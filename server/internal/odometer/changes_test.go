@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"novalane/server/internal/live"
 	"novalane/server/internal/model"
 )
 
@@ -111,4 +112,10 @@ func TestEditIsAuditedWithOldAndNewValues(t *testing.T) {
 		{Field: "reading_km", OldValue: "120000", NewValue: "21000"},
 		{Field: "date", OldValue: "2026-03-31", NewValue: "2026-03-30"},
 	}, entry.Changes)
+}
+
+func TestNewReadingPublishesReadingsTopic(t *testing.T) {
+	f := newFixture(t)
+
+	require.Contains(t, f.RecordTopics(f.Driver.ID, func() { f.addReading("2026-03-01", 20000) }), live.TopicReadings)
 }

@@ -11,6 +11,7 @@ import (
 	"novalane/server/api"
 	"novalane/server/internal/apperror"
 	"novalane/server/internal/audit"
+	"novalane/server/internal/live"
 	"novalane/server/internal/model"
 	"novalane/server/internal/paging"
 	"novalane/server/internal/statement"
@@ -168,4 +169,10 @@ func TestStatementsNeedStatementsFeature(t *testing.T) {
 
 	f.Client.Get("/statements").RequireError(http.StatusForbidden, "feature_off")
 	f.download(stored).RequireError(http.StatusForbidden, "feature_off")
+}
+
+func TestUploadPublishesStatementsTopic(t *testing.T) {
+	f := newFixture(t)
+
+	require.Equal(t, []live.Topic{live.TopicStatements}, f.RecordTopics(f.Driver.ID, func() { f.createStatement("December") }))
 }

@@ -1,0 +1,157 @@
+package faults
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"novalane/server/api"
+	"novalane/server/internal/model"
+	"novalane/server/internal/money"
+	"novalane/server/internal/testsupport/apitest"
+)
+
+// Every write inserts an audit entry, so a trigger on that table can pause any of them: at the insert, or inside COMMIT.
+const (
+	pauseBeforeCommit = "NOT DEFERRABLE"
+	pauseDuringCommit = "DEFERRABLE INITIALLY DEFERRED"
+)
+
+// writeCase is a write, the statuses of its first success and of a repeat, and the rows that it leaves for its lease.
+type writeCase struct {
+	name                      string
+	prepare                   func(*fixture, account) request
+	firstStatus, repeatStatus int
+	expectedRowCounts         map[string]int
+	expectedNotificationCount int
+}
+
+var writeCases = []writeCase{
+	{
+		name:        "claim",
+		prepare:     func(f *fixture, owner account) request { return owner.buildClaim(f.T, uuid.New()) },
+		firstStatus: http.StatusCreated, repeatStatus: http.StatusOK,
+		expectedRowCounts: map[string]int{"claims": 1, "claims JOIN claim_events ON claim_id = claims.id": 1, "audit_entries": 1},
+	},
+	{
+		name:        "reading",
+		prepare:     func(_ *fixture, owner account) request { return owner.buildReading(1) },
+		firstStatus: http.StatusCreated, repeatStatus: http.StatusOK,
+		expectedRowCounts: map[string]int{"odometer_readings": 1, "audit_entries": 1},
+	},
+	{
+		name: "reimbursement",
+		prepare: func(f *fixture, owner account) request {
+			approved := f.CreateClaim(owner.Lease, owner.fuel, "82.40", func(claim *model.Claim) { claim.State = model.ClaimApproved })
+			return owner.buildClaimDecision(approved.ID, "reimbursed")
+		},
+		firstStatus: http.StatusOK, repeatStatus: http.StatusConflict,
+		expectedRowCounts:         map[string]int{"transactions": 1, "claims JOIN claim_events ON claim_id = claims.id": 1, "audit_entries": 1},
+		expectedNotificationCount: 1,
+	},
+	{
+		name: "budget decision",
+		prepare: func(_ *fixture, owner account) request {
+			response := owner.Client.Post("/budget-requests", api.NewBudgetRequest{CategoryID: owner.fuel.ID, NewAnnual: money.MustParse("3900")})
+			path := "/feed/budget-requests/" + apitest.Decode[api.BudgetRequest](response, http.StatusCreated).ID.String() + "/decision"
+			return request{http.MethodPost, path, owner.Feed.Token, api.BudgetRequestDecision{State: "approved"}}
+		},
+		firstStatus: http.StatusOK, repeatStatus: http.StatusConflict,
+		expectedRowCounts:         map[string]int{"(SELECT * FROM budget_categories WHERE annual_budget = 3900) AS changed": 1, "audit_entries": 2},
+		expectedNotificationCount: 1,
+	},
+	{
+		name:        "import",
+		prepare:     func(_ *fixture, owner account) request { return owner.buildImport(0) },
+		firstStatus: http.StatusOK, repeatStatus: http.StatusOK,
+		expectedRowCounts: map[string]int{"transactions": importRowCount},
+	},
+}
+
+func TestWriteKilledBeforeCommitIsAppliedOnceByRetry(t *testing.T) {
+	for _, write := range writeCases {
+		t.Run(write.name, func(t *testing.T) {
+			run := startPausedWrite(t, write, pauseBeforeCommit)
+
+			run.instance.kill()
+
+			run.requireRetryLeavesOneResult(write.firstStatus)
+		})
+	}
+}
+
+// PostgreSQL finishes the COMMIT, so the write is stored and only its reply is lost.
+func TestWriteKilledDuringCommitIsNotRepeatedByRetry(t *testing.T) {
+	for _, write := range writeCases {
+		t.Run(write.name, func(t *testing.T) {
+			run := startPausedWrite(t, write, pauseDuringCommit)
+
+			run.instance.kill()
+
+			run.requireRetryLeavesOneResult(write.repeatStatus)
+		})
+	}
+}
+
+func TestWriteWhoseConnectionIsCutIsAppliedOnceByRetry(t *testing.T) {
+	for _, write := range writeCases {
+		t.Run(write.name, func(t *testing.T) {
+			run := startPausedWrite(t, write, pauseDuringCommit)
+
+			run.cutConnections()
+
+			run.requireRetryLeavesOneResult(write.firstStatus)
+		})
+	}
+}
+
+// pausedWrite is a write whose transaction on instance is waiting for a lock that the fixture holds.
+type pausedWrite struct {
+	*fixture
+	write      writeCase
+	owner      account
+	instance   process
+	request    request
+	firstReply chan reply
+}
+
+func startPausedWrite(t *testing.T, write writeCase, triggerTiming string) pausedWrite {
+	f := newFixture(t)
+	run := pausedWrite{fixture: f, write: write, owner: f.addAccount(), instance: f.startProcess(), firstReply: make(chan reply, 1)}
+	run.request = write.prepare(f, run.owner)
+	for _, statement := range []string{
+		"CREATE FUNCTION pause() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN PERFORM pg_advisory_xact_lock_shared(1); RETURN NULL; END'",
+		"CREATE CONSTRAINT TRIGGER pause AFTER INSERT ON audit_entries " + triggerTiming + " FOR EACH ROW EXECUTE FUNCTION pause()",
+		"SELECT pg_advisory_lock(1)",
+	} {
+		require.NoError(t, f.control.Exec(statement).Error)
+	}
+	go func() { run.firstReply <- run.request.send(t, run.instance.url) }()
+	f.waitUntil("the write is paused", func() bool {
+		return f.countRows("pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'") == 1
+	})
+	return run
+}
+
+// requireRetryLeavesOneResult resumes the database and retries the write on the other instance.
+func (run pausedWrite) requireRetryLeavesOneResult(expectedStatus int) {
+	t := run.T
+	failure := <-run.firstReply
+	require.True(t, failure.isRetryable(), failure)
+	run.instance.kill()
+	require.NoError(t, run.control.Exec("SELECT pg_advisory_unlock(1)").Error)
+
+	var retry reply
+	run.waitUntil("the retry is answered", func() bool {
+		retry = run.request.send(t, run.URL)
+		return !retry.isRetryable()
+	})
+
+	require.Equal(t, expectedStatus, retry.status, retry.body)
+	for from, expectedCount := range run.write.expectedRowCounts {
+		require.Equal(t, expectedCount, run.countRows(from+" WHERE lease_id = ?", run.owner.Lease.ID), from)
+	}
+	run.requireEveryNotificationPushed(run.owner, run.write.expectedNotificationCount)
+}
