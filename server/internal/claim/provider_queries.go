@@ -31,7 +31,6 @@ type Review struct {
 // Filter narrows a list of claims. A field with its zero value selects all, and an empty non-nil slice selects none.
 type Filter struct {
 	State        model.ClaimState
-	Kind         model.ClaimKind
 	CategoryName string
 	IDs          []uuid.UUID
 	LeaseIDs     []uuid.UUID
@@ -116,9 +115,6 @@ func selectProviderRows(db *gorm.DB, providerID uuid.UUID) *gorm.DB {
 func (f Filter) apply(query *gorm.DB) *gorm.DB {
 	if f.State != "" {
 		query = query.Where("c.state = ?", f.State)
-	}
-	if f.Kind != "" {
-		query = query.Where("c.kind = ?", f.Kind)
 	}
 	if f.CategoryName != "" {
 		query = query.Where("lower(category.name) = lower(?)", f.CategoryName)

@@ -1,7 +1,6 @@
 package odometer
 
 import (
-	"context"
 	"fmt"
 	"slices"
 
@@ -10,16 +9,8 @@ import (
 
 	"novalane/server/internal/civildate"
 	"novalane/server/internal/database"
-	"novalane/server/internal/lease"
 	"novalane/server/internal/model"
 )
-
-// FBTRow is a lease's reading nearest to the end of an FBT year. IsMissing is set unless that reading is in the FBT window.
-type FBTRow struct {
-	lease.Identity
-	Nearest   *Reading
-	IsMissing bool
-}
 
 // FilterLeasesDueFBTReading returns those of leases that are running on fbtDate and have no reading in its window, in one query.
 func FilterLeasesDueFBTReading(db *gorm.DB, leases []model.Lease, fbtDate civildate.Date) ([]model.Lease, error) {
@@ -30,42 +21,6 @@ func FilterLeasesDueFBTReading(db *gorm.DB, leases []model.Lease, fbtDate civild
 	return slices.DeleteFunc(slices.Clone(leases), func(leaseRow model.Lease) bool {
 		return !isFBTReadingMissing(leaseRow, readings[leaseRow.ID], fbtDate)
 	}), nil
-}
-
-// ListFBTReadings returns a row for each of the provider's leases that is running on fbtDate, ordered by lease_ref.
-func (s *Service) ListFBTReadings(ctx context.Context, providerID uuid.UUID, fbtDate civildate.Date) ([]FBTRow, error) {
-	db := s.DB.WithContext(ctx)
-	var leaseRows []struct {
-		model.Lease
-		Driver model.Driver `gorm:"embedded;embeddedPrefix:lessee_"`
-	}
-	err := db.Table("leases l").Select("l.*, d.driver_ref AS lessee_driver_ref, d.name AS lessee_name, d.email AS lessee_email").
-		Joins("JOIN drivers d ON d.id = l.driver_id").Where("l.provider_id = ?", providerID).Order("l.lease_ref").Find(&leaseRows).Error
-	if err != nil {
-		return nil, fmt.Errorf("read leases of provider %s: %w", providerID, err)
-	}
-	leases := make([]model.Lease, len(leaseRows))
-	for index, row := range leaseRows {
-		leases[index] = row.Lease
-	}
-	readings, err := loadAdjacentReadings(db, leases, fbtDate)
-	if err != nil {
-		return nil, err
-	}
-	var rows []FBTRow
-	for _, row := range leaseRows {
-		if isRunningOn(row.Lease, fbtDate) {
-			rows = append(rows, FBTRow{
-				Identity: lease.Identity{
-					LeaseRef: row.LeaseRef, Vehicle: row.Vehicle, Rego: row.Rego, DriverID: row.DriverID,
-					DriverRef: row.Driver.DriverRef, DriverName: row.Driver.Name, DriverEmail: row.Driver.Email,
-				},
-				Nearest:   findNearestReading(readings[row.ID], fbtDate),
-				IsMissing: isFBTReadingMissing(row.Lease, readings[row.ID], fbtDate),
-			})
-		}
-	}
-	return rows, nil
 }
 
 // loadAdjacentReadings returns, by lease ID, the start reading and the readings next to date on either side.

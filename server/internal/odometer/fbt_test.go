@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"novalane/server/internal/civildate"
+	"novalane/server/internal/lease"
 	"novalane/server/internal/model"
 	"novalane/server/internal/odometer"
 )
@@ -14,12 +15,12 @@ import (
 var fbtDate = civildate.MustParse("2026-03-31")
 
 // addLease adds a lease to the fixture's provider with a reading on each of dates, which ascend.
-func (f fixture) addLease(leaseRef string, dates ...string) model.Lease {
-	lease := f.CreateLease(f.Driver, func(lease *model.Lease) { lease.LeaseRef = leaseRef })
+func (f fixture) addLease(dates ...string) model.Lease {
+	added := f.CreateLease(f.Driver)
 	for index, date := range dates {
-		f.Client.Post("/readings?lease_id="+lease.ID.String(), buildReading(date, 1000*(index+1))).RequireStatus(http.StatusCreated)
+		f.Client.Post("/readings?lease_id="+added.ID.String(), buildReading(date, 1000*(index+1))).RequireStatus(http.StatusCreated)
 	}
-	return lease
+	return added
 }
 
 func TestFBTPromptShowsFrom28MarchTo30April(t *testing.T) {
@@ -48,7 +49,7 @@ func TestLatestFBTDateChangesWhenWindowOpens(t *testing.T) {
 
 func TestFilterKeepsLeasesWithoutReadingInWindow(t *testing.T) {
 	f := newFixture(t)
-	leases := []model.Lease{f.addLease("L-1"), f.addLease("L-2", "2026-03-01", "2026-05-01"), f.addLease("L-3", "2026-03-01", "2026-04-02")}
+	leases := []model.Lease{f.addLease(), f.addLease("2026-03-01", "2026-05-01"), f.addLease("2026-03-01", "2026-04-02")}
 
 	due, err := odometer.FilterLeasesDueFBTReading(f.DB, leases, fbtDate)
 
@@ -56,22 +57,27 @@ func TestFilterKeepsLeasesWithoutReadingInWindow(t *testing.T) {
 	require.Equal(t, leases[:2], due)
 }
 
-func TestFBTExportShowsNearestReadingAndWhoIsMissingOne(t *testing.T) {
-	f := newFixture(t, func(lease *model.Lease) { lease.ClosedOn = new(civildate.MustParse("2026-03-30")) })
-	f.CreateAccount()
-	f.addLease("L-1", "2026-03-29", "2026-04-01", "2026-04-20")
-	f.addLease("L-2", "2026-03-25", "2026-04-20")
-	f.addLease("L-3", "2026-01-01", "2026-03-01", "2026-06-01")
-	f.addLease("L-4")
+func TestFBTReportShowsNearestReadingAndWhoIsMissingOne(t *testing.T) {
+	f := newFixture(t, func(closed *model.Lease) { closed.ClosedOn = new(civildate.MustParse("2026-03-30")) })
 
-	rows, err := f.Application.Services.Odometer.ListFBTReadings(t.Context(), f.Provider.ID, fbtDate)
-
-	require.NoError(t, err)
-	require.Len(t, rows, 4)
-	require.Equal(t, "2026-04-01", rows[0].Nearest.Date.String())
-	require.Equal(t, "2026-04-20", rows[1].Nearest.Date.String())
-	require.Equal(t, "2026-03-01", rows[2].Nearest.Date.String())
-	require.Nil(t, rows[3].Nearest)
-	require.Equal(t, []bool{false, false, true, true}, []bool{rows[0].IsMissing, rows[1].IsMissing, rows[2].IsMissing, rows[3].IsMissing})
-	require.Equal(t, f.Driver.Email, rows[3].DriverEmail)
+	for name, testCase := range map[string]struct {
+		lease             model.Lease
+		expectedDate      string
+		isMissingExpected bool
+	}{
+		"nearest in the window":     {f.addLease("2026-03-29", "2026-04-01", "2026-04-20"), "2026-04-01", false},
+		"window before nearness":    {f.addLease("2026-03-25", "2026-04-20"), "2026-04-20", false},
+		"only outside the window":   {f.addLease("2026-01-01", "2026-03-01", "2026-06-01"), "2026-03-01", true},
+		"no reading":                {f.addLease(), "", true},
+		"closed before the FBT end": {f.Lease, "", false},
+	} {
+		report, err := f.Application.Services.Odometer.BuildFBTReport(t.Context(), []lease.Row{{Lease: testCase.lease}}, fbtDate)
+		require.NoError(t, err)
+		actualDate := ""
+		if report[0].Nearest != nil {
+			actualDate = report[0].Nearest.Date.String()
+		}
+		require.Equal(t, testCase.expectedDate, actualDate, name)
+		require.Equal(t, testCase.isMissingExpected, report[0].IsMissing, name)
+	}
 }
