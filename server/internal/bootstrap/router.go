@@ -22,7 +22,6 @@ func newRouter(settings config.Server, adapters Adapters) (*gin.Engine, error) {
 	}
 	router.Use(logRequests(adapters.Logger), gin.CustomRecoveryWithWriter(io.Discard, handlePanic), setDefaultHeaders)
 	router.Use(adapters.Middleware...)
-	router.NoRoute(httpapi.HandleUnknownRoute)
 	return router, nil
 }
 

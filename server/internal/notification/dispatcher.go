@@ -78,16 +78,14 @@ func (d *Dispatcher) runQueue(ctx context.Context, queue platformQueue) {
 	var sends sync.WaitGroup
 	defer sends.Wait()
 	for ctx.Err() == nil {
-		deliveries, err := d.reserveDeliveries(workContext, queue.platform, cap(usedSlots)-len(usedSlots))
+		deliveriesByDevice, err := d.reserveDeliveries(workContext, queue.platform, cap(usedSlots)-len(usedSlots))
 		if err != nil {
 			d.logger.Error("read outbox", "error", err)
 		}
-		for _, item := range deliveries {
+		for _, deliveries := range deliveriesByDevice {
 			usedSlots <- struct{}{}
 			sends.Go(func() {
-				if err := d.deliver(workContext, queue, item); err != nil {
-					d.logger.Error("update outbox", "notification_id", item.ID, "error", err)
-				}
+				d.deliverToDevice(workContext, queue, deliveries)
 				<-usedSlots
 				queue.wake()
 			})
@@ -100,15 +98,23 @@ func (d *Dispatcher) runQueue(ctx context.Context, queue platformQueue) {
 	}
 }
 
-// deliver makes one attempt and records its outcome.
-func (d *Dispatcher) deliver(ctx context.Context, queue platformQueue, item delivery) error {
-	if queue.sender == nil || !item.IsDeviceRegistered {
-		return d.deleteDelivery(ctx, item)
-	}
+// deliverToDevice sends in order under one deadline, so that it ends before the reservation does.
+func (d *Dispatcher) deliverToDevice(ctx context.Context, queue platformQueue, deliveries []delivery) {
 	sendContext, cancel := context.WithTimeout(ctx, push.SendTimeout)
 	defer cancel()
-	err := queue.sender.Send(sendContext, item.buildMessage())
-	logger := d.logger.With("platform", queue.platform, "notification_id", item.ID, "attempt_count", item.AttemptCount, "error", err)
+	for _, item := range deliveries {
+		var sendError error
+		if queue.sender != nil && item.IsDeviceRegistered {
+			sendError = queue.sender.Send(sendContext, item.buildMessage())
+		}
+		if err := d.recordOutcome(ctx, queue.platform, item, sendError); err != nil {
+			d.logger.Error("update outbox", "notification_id", item.ID, "error", err)
+		}
+	}
+}
+
+func (d *Dispatcher) recordOutcome(ctx context.Context, platform string, item delivery, err error) error {
+	logger := d.logger.With("platform", platform, "notification_id", item.ID, "attempt_count", item.AttemptCount, "error", err)
 	switch {
 	case err == nil:
 		return d.deleteDelivery(ctx, item)

@@ -27,7 +27,7 @@ func TestPushCarriesTextAndTarget(t *testing.T) {
 	require.Equal(t, []fake.Push{expected}, f.ListPushes("phone"))
 }
 
-func TestEachPhoneGetsPushesInOrder(t *testing.T) {
+func TestPushesThatAreDueTogetherArriveInOrder(t *testing.T) {
 	f := newFixture(t)
 	f.addPhone("first", "ios")
 	f.addPhone("second", "android")

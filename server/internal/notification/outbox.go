@@ -1,8 +1,10 @@
 package notification
 
 import (
+	"bytes"
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -28,12 +30,10 @@ type delivery struct {
 	IsDeviceRegistered bool
 }
 
-// reserveSQL takes only the oldest delivery of each device, which keeps a device's notifications in order.
 const reserveSQL = `
 	WITH due AS (
-		SELECT device_token, notification_id FROM push_deliveries d
-		WHERE platform = @platform AND next_attempt_at <= @now AND notification_id = (
-			SELECT notification_id FROM push_deliveries WHERE device_token = d.device_token ORDER BY notification_id LIMIT 1)
+		SELECT device_token, notification_id FROM push_deliveries
+		WHERE platform = @platform AND next_attempt_at <= @now
 		ORDER BY next_attempt_at, notification_id LIMIT @limit
 		FOR UPDATE SKIP LOCKED
 	)
@@ -43,8 +43,9 @@ const reserveSQL = `
 	RETURNING n.*, d.device_token, d.attempt_count,
 		EXISTS (SELECT FROM device_tokens t WHERE t.token = d.device_token AND t.driver_id = n.driver_id) AS is_device_registered`
 
-// reserveDeliveries commits the reservation at once, so that no lock or connection is held while sending.
-func (d *Dispatcher) reserveDeliveries(ctx context.Context, platform string, limit int) ([]delivery, error) {
+// reserveDeliveries returns at most limit due deliveries, keyed by device token and oldest first.
+// It commits the reservation at once, so that no lock or connection is held while sending.
+func (d *Dispatcher) reserveDeliveries(ctx context.Context, platform string, limit int) (map[string][]delivery, error) {
 	now := d.clock.Now()
 	var deliveries []delivery
 	err := d.db.WithContext(ctx).Raw(reserveSQL, map[string]any{
@@ -53,7 +54,12 @@ func (d *Dispatcher) reserveDeliveries(ctx context.Context, platform string, lim
 	if err != nil {
 		return nil, fmt.Errorf("reserve %s deliveries: %w", platform, err)
 	}
-	return deliveries, nil
+	slices.SortFunc(deliveries, func(a, b delivery) int { return bytes.Compare(a.ID[:], b.ID[:]) })
+	deliveriesByDevice := map[string][]delivery{}
+	for _, item := range deliveries {
+		deliveriesByDevice[item.DeviceToken] = append(deliveriesByDevice[item.DeviceToken], item)
+	}
+	return deliveriesByDevice, nil
 }
 
 func (d *Dispatcher) deleteDelivery(ctx context.Context, item delivery) error {

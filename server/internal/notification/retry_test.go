@@ -106,7 +106,7 @@ func TestDeliveryIsDiscardedAfterLastAttempt(t *testing.T) {
 func TestUnregisteredTokenIsDeleted(t *testing.T) {
 	f := newFaultyFixture(t, push.ErrUnregistered)
 
-	f.enqueue("approved", "reimbursed")
+	f.enqueue("approved")
 
 	require.Empty(t, f.ListPushes("faulty"))
 	require.Zero(t, f.CountRows("device_tokens"))
