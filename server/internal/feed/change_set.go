@@ -10,6 +10,7 @@ import (
 
 	"novalane/server/internal/audit"
 	"novalane/server/internal/budget"
+	"novalane/server/internal/civildate"
 	"novalane/server/internal/live"
 	"novalane/server/internal/model"
 )
@@ -26,6 +27,7 @@ type changeSet struct {
 	Request
 	tx       *gorm.DB
 	now      time.Time
+	today    civildate.Date
 	location *time.Location
 	// isEdit gives a created row its own audit entry. An import counts its created rows in one entry.
 	isEdit           bool
@@ -45,7 +47,7 @@ type target struct {
 
 func newChangeSet(tx *gorm.DB, request Request, now time.Time) *changeSet {
 	return &changeSet{
-		Request: request, tx: tx, now: now, location: request.Provider.Location(),
+		Request: request, tx: tx, now: now, today: request.Provider.DateOf(now), location: request.Provider.Location(),
 		changedLeaseIDs: map[uuid.UUID]bool{}, changedDriverIDs: map[uuid.UUID]bool{},
 	}
 }

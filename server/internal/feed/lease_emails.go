@@ -97,14 +97,14 @@ func (i *leaseImporter) loadEmailClaimants(requests []emailRequest) (map[string]
 		}
 		driverIDs = append(driverIDs, holder.ID)
 	}
-	hasOpenLease, today := map[uuid.UUID]bool{}, i.Provider.DateOf(i.now)
+	hasOpenLease := map[uuid.UUID]bool{}
 	for batch := range slices.Chunk(driverIDs, database.BatchSize) {
 		var leases []model.Lease
 		if err := i.tx.Select("driver_id", "closed_on").Where("driver_id = ANY(?)", database.Array(batch)).Find(&leases).Error; err != nil {
 			return nil, nil, fmt.Errorf("read leases of %d drivers: %w", len(batch), err)
 		}
 		for _, lease := range leases {
-			hasOpenLease[lease.DriverID] = hasOpenLease[lease.DriverID] || !lease.IsClosed(today)
+			hasOpenLease[lease.DriverID] = hasOpenLease[lease.DriverID] || !lease.IsClosed(i.today)
 		}
 	}
 	return holders, hasOpenLease, nil

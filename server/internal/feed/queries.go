@@ -54,9 +54,12 @@ func findByKey[Key comparable, Record any](query *gorm.DB, getKey func(Record) K
 	return recordsByKey, nil
 }
 
-// selectByReference selects the provider's rows of table whose columnName is among references.
+// selectByReference selects, as "found", the provider's rows of table whose columnName is among references.
+// The LIMIT forces one index lookup per reference. With `= ANY`, PostgreSQL scans all of a provider's rows
+// for each batch while its statistics say that there are few, as they do throughout a first import.
 func (c *changeSet) selectByReference(table, columnName string, references []string) *gorm.DB {
-	return c.tx.Table(table).Where("provider_id = ? AND "+columnName+" = ANY(?)", c.Provider.ID, database.Array(references))
+	lookup := c.tx.Table(table).Where("provider_id = ? AND "+columnName+" = reference", c.Provider.ID).Limit(1)
+	return c.tx.Table("(SELECT match.* FROM unnest(?::text[]) AS reference, LATERAL (?) AS match) AS found", database.Array(references), lookup)
 }
 
 func readReferences(rows []*row, columnName string) []string {

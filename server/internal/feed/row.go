@@ -6,6 +6,7 @@ import (
 
 	"novalane/server/internal/apperror"
 	"novalane/server/internal/auth"
+	"novalane/server/internal/civildate"
 	"novalane/server/internal/feed/cell"
 	"novalane/server/internal/money"
 )
@@ -68,6 +69,14 @@ func readWithDefault[Value any](r *row, columnName string, parse parser[Value], 
 		return *value
 	}
 	return defaultValue
+}
+
+// refuseSwappedDate catches a month-first file by the future dates that it yields for past events.
+// It allows tomorrow, which is today in another time zone.
+func (c *changeSet) refuseSwappedDate(r *row, columnName string, date civildate.Date) {
+	if text := r.values[columnName]; date.After(c.today.AddDays(1)) && cell.IsNumericDayFirst(text) {
+		r.refuse(columnName, "%q is %s, which is in the future; write the day before the month", text, date.Format("2 January 2006"))
+	}
 }
 
 func parseNonNegativeAmount(text string) (money.Amount, error) {

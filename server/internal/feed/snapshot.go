@@ -20,6 +20,7 @@ func (c *changeSet) readSnapshot(r *row, amountColumnName string) snapshot {
 		r.values["as_of"] = c.AsOf
 	}
 	timestamp := readRequired(r, "as_of", c.parseTimestamp)
+	c.refuseSwappedDate(r, "as_of", timestamp.Date)
 	asOf := timestamp.Instant
 	if !timestamp.HasTime {
 		asOf = timestamp.Date.EndOfDay(c.location)

@@ -80,9 +80,9 @@ func (i *transactionImporter) loadBatch(references []string, leaseIDs []uuid.UUI
 	if err != nil {
 		return nil, err
 	}
-	query := i.tx.Table("(?) AS t", i.selectByReference("transactions", "transaction_ref", references)).
-		Select("t.*, l.driver_id, l.lease_ref, c.name AS category_name").
-		Joins("JOIN leases l ON l.id = t.lease_id JOIN budget_categories c ON c.id = t.category_id")
+	query := i.selectByReference("transactions", "transaction_ref", references).
+		Select("found.*, l.driver_id, l.lease_ref, c.name AS category_name").
+		Joins("JOIN leases l ON l.id = found.lease_id JOIN budget_categories c ON c.id = found.category_id")
 	batch.transactionsByRef, err = findByKey(query, func(stored storedTransaction) string { return *stored.TransactionRef })
 	return batch, err
 }
@@ -126,6 +126,7 @@ func (i *transactionImporter) importRow(batch *transactionBatch, r *row, referen
 func (i *transactionImporter) readTransaction(r *row, stored model.Transaction) model.Transaction {
 	transaction := stored
 	transaction.Date = readRequired(r, "date", cell.ParseDate)
+	i.refuseSwappedDate(r, "date", transaction.Date)
 	transaction.Amount = readRequired(r, "amount", cell.ParseAmount)
 	transaction.Source = readWithDefault(r, "source", parseSource, cmp.Or(stored.Source, model.SourceCard), model.SourceCard)
 	transaction.Description = readOptional(r, "description", cell.ParseText, stored.Description)

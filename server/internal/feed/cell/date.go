@@ -22,9 +22,10 @@ var dateLayouts = []string{
 }
 
 var (
-	weekdayPattern       = regexp.MustCompile(`^(mon|tue|wed|thu|fri|sat|sun)[a-z]* `)
-	ordinalPattern       = regexp.MustCompile(`(\d)(st|nd|rd|th) `)
-	dateSeparatorRemover = strings.NewReplacer("/", " ", "-", " ", ".", " ", ",", " ", "september", "sep", "sept", "sep")
+	numericDayFirstPattern = regexp.MustCompile(`^\s*\d{1,2}[/.-]\d{1,2}[/.-]`)
+	weekdayPattern         = regexp.MustCompile(`^(mon|tue|wed|thu|fri|sat|sun)[a-z]* `)
+	ordinalPattern         = regexp.MustCompile(`(\d)(st|nd|rd|th) `)
+	dateSeparatorRemover   = strings.NewReplacer("/", " ", "-", " ", ".", " ", ",", " ", "september", "sep", "sept", "sep")
 )
 
 // ParseDate parses an ISO or day-first date, such as "2027-01-09", "9/1/27" or "9 Jan 2027". It ignores a time of day.
@@ -38,6 +39,9 @@ func ParseDate(text string) (civildate.Date, error) {
 	}
 	return timestamp.Date, nil
 }
+
+// IsNumericDayFirst reports whether text starts as 9/1/2027 does, which a month-first system writes for another date.
+func IsNumericDayFirst(text string) bool { return numericDayFirstPattern.MatchString(text) }
 
 func parseCalendarDate(text string) (civildate.Date, error) {
 	parsed, isParsed := matchDateLayout(text)

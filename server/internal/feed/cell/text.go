@@ -28,6 +28,9 @@ var (
 
 // NormalizeSpace trims text and turns each run of white space, zero-width spaces included, into one space.
 func NormalizeSpace(text string) string {
+	if !strings.ContainsFunc(text, isSpace) {
+		return text
+	}
 	return strings.Join(strings.FieldsFunc(text, isSpace), " ")
 }
 
