@@ -9,7 +9,7 @@ const (
 	// A label that repeats on the same amount, as on an EFTPOS slip, adds less than the first one.
 	repeatedRoleFactor    = 0.4
 	cashMinusChangeWeight = 6
-	unprintedAmountFactor = 0.55
+	unprintedAmountFactor = 0.7
 	subtotalPlusTaxWeight = 4
 	gstShareWeight        = 2
 	// GST is one eleventh of a price that includes it.
@@ -19,6 +19,7 @@ const (
 var (
 	totalRoles   = []role{roleTotal, roleFinalTotal, roleDue}
 	settledRoles = []role{roleTotal, roleFinalTotal, roleDue, roleCardPayment}
+	netPattern   = compileWords(`nett? (total|amount)`)
 	taxPattern   = compileWords(taxWords)
 )
 
@@ -26,6 +27,7 @@ var (
 func scoreAmounts(text string) scores[cents] {
 	entries := parseEntries(text)
 	reclassifyIncludedTax(entries)
+	reclassifyNetTotals(entries)
 	amountScores := scoreLabels(entries)
 	addTaxEvidence(amountScores, entries)
 	addCashEvidence(amountScores, entries)
@@ -48,6 +50,16 @@ func reclassifyIncludedTax(entries []entry) {
 		})
 		if isTax {
 			entries[index].role, entries[index].weight = roleTax, 0
+		}
+	}
+}
+
+// reclassifyNetTotals treats "Net total" as a subtotal when the next line adds tax to it.
+func reclassifyNetTotals(entries []entry) {
+	for index := 1; index < len(entries); index++ {
+		net, tax := &entries[index-1], entries[index]
+		if netPattern.MatchString(net.label) && tax.role == roleTax && tax.amount > 0 && !isGSTOf(tax.amount, net.amount) {
+			net.role, net.weight = classifyLabel("subtotal")
 		}
 	}
 }

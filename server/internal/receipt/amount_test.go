@@ -49,6 +49,7 @@ func TestAmountIsWhatTheDriverPaid(t *testing.T) {
 		{"total that includes GST", "Total (includes GST) $82.40\nGST $7.49", "82.40"},
 		{"not the subtotal", "Subtotal 450.00\nGST 45.00\nTotal 495.00", "495.00"},
 		{"not a net total before GST", "Net total 450.00\nGST 45.00\nTotal 495.00", "495.00"},
+		{"net total plus GST when the total is unreadable", "Net total 450.00\nGST 45.00\nTotal ##", "495.00"},
 		{"last column of a totals row", "Total 450.00 45.00 495.00", "495.00"},
 		{"not a tax summary row", "Total 495.00\nGST summary\nTotal 450.00 45.00", "495.00"},
 		{"not the parts or labour total", "Parts total 150.00\nLabour total 300.00\nTotal 450.00", "450.00"},

@@ -67,7 +67,7 @@ func generatePayment(random *rand.Rand, total int) (lines []string, paid int) {
 
 func TestExtractionRecoversTheFieldsOfGeneratedReceipts(t *testing.T) {
 	const seed, receiptCount = 20261103, 2000
-	random := rand.New(rand.NewPCG(seed, seed)) //nolint:gosec // The test must be reproducible.
+	random := rand.New(rand.NewPCG(seed, seed))
 	for range receiptCount {
 		text, expected := generateFuelReceipt(random)
 		require.Equal(t, expected, extractFields(text), text)

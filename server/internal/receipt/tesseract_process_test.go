@@ -32,12 +32,12 @@ func createFakeTesseract(t *testing.T, coreCount int, script string) (reader *Te
 	directory = t.TempDir()
 	path := filepath.Join(directory, "tesseract")
 	content := fmt.Sprintf("#!/bin/sh\ncd %q\n%s\n", directory, script)
-	require.NoError(t, os.WriteFile(path, []byte(content), 0o700)) //nolint:gosec // The script must be executable.
+	require.NoError(t, os.WriteFile(path, []byte(content), 0o700))
 	return newTesseractReader(path, coreCount), directory
 }
 
 func readWords(directory, fileName string) []string {
-	content, _ := os.ReadFile(filepath.Join(directory, fileName)) //nolint:gosec // The path is in the test's own directory.
+	content, _ := os.ReadFile(filepath.Join(directory, fileName))
 	return strings.Fields(string(content))
 }
 

@@ -21,7 +21,7 @@ func blur(source *image.Gray, sigma float64) *image.Gray {
 		for index, value := range window {
 			sum += weights[index] * int(value)
 		}
-		return uint8(sum / weightSum) //nolint:gosec // A weighted mean of bytes fits in a byte.
+		return uint8(sum / weightSum)
 	})
 }
 
@@ -67,7 +67,7 @@ func flattenLighting(source *image.Gray, maxStrokeWidth int) *image.Gray {
 		for x, value := range getRow(source, y) {
 			background := int(row[x])
 			darkness := max(background-int(value), 0) * white / max(background, minBackground)
-			row[x] = uint8(white - darkness) //nolint:gosec // darkness is between 0 and white.
+			row[x] = uint8(white - darkness)
 		}
 	}
 	return result
@@ -84,7 +84,7 @@ func suppressTexture(flattened *image.Gray, blockSize int) *image.Gray {
 	result := resize(blocks, width, height)
 	for index, quartile := range result.Pix {
 		textureDepth := textureDepthRatio * int(white-quartile)
-		result.Pix[index] = uint8(min(int(flattened.Pix[index])+textureDepth, white)) //nolint:gosec // The value is between 0 and white.
+		result.Pix[index] = uint8(min(int(flattened.Pix[index])+textureDepth, white))
 	}
 	return result
 }
@@ -103,7 +103,7 @@ func stretchContrast(source *image.Gray, windowSize int) *image.Gray {
 	result := resize(blur(filterBothAxes(blocks, windowRadius, slices.Max), 1), width, height)
 	for index, inkDarkness := range result.Pix {
 		stretched := int(darkness.Pix[index]) * white / max(int(inkDarkness), minInkDarkness)
-		result.Pix[index] = uint8(white - min(stretched, white)) //nolint:gosec // The value is between 0 and white.
+		result.Pix[index] = uint8(white - min(stretched, white))
 	}
 	return result
 }

@@ -33,7 +33,7 @@ func shrink(source *image.Gray, factor int) *image.Gray {
 				sum += int(value)
 			}
 		}
-		return uint8(sum / ((right - left) * (bottom - top))) //nolint:gosec // A mean of bytes fits in a byte.
+		return uint8(sum / ((right - left) * (bottom - top)))
 	})
 }
 

@@ -56,7 +56,7 @@ func (d Document) Photograph(conditions Conditions) ([]byte, error) {
 // applyLighting casts a soft-edged shadow over the lower right of photo.
 func applyLighting(photo *image.NRGBA, conditions Conditions) *image.Gray {
 	const edgeSharpness = 25
-	random := rand.New(rand.NewPCG(1, 2)) //nolint:gosec // Sensor noise must be reproducible.
+	random := rand.New(rand.NewPCG(1, 2))
 	width, height := photo.Rect.Dx(), photo.Rect.Dy()
 	result := image.NewGray(photo.Rect)
 	for y := range height {
