@@ -10,9 +10,11 @@ function createHttpClient(baseURL, token) {
   const client = axios.create({ baseURL, headers, proxy: false });
   client.interceptors.response.use(
     (response) => response.data,
-    ({ config, message, response }) => {
-      const details = `${config.method} ${config.url}: ${message} ${JSON.stringify(response?.data)}`;
-      throw Object.assign(new Error(details), { status: response?.status });
+    (error) => {
+      if (!error.response) throw error;
+      const { config, message, response } = error;
+      const details = `${config.method} ${config.url}: ${message} ${JSON.stringify(response.data)}`;
+      throw Object.assign(new Error(details), { status: response.status });
     },
   );
   return client;

@@ -29,6 +29,7 @@ export const scenes = {
   },
 
   async inbox(stage) {
+    await stage.backend.runJobs();
     await openInbox(stage);
     await stage.page
       .getByRole('heading', { name: /^(New|Earlier)$/ })
