@@ -29,7 +29,7 @@ export function useTransactionsQuery() {
 async function shareActivityCsv(lease) {
   const { documentFiles } = getAdapters();
   const bytes = await downloadDocument('/export', { params: { lease_id: lease.id } });
-  const fileName = sanitizeFileName(`Novalane ${lease.rego} activity ${getToday()}.csv`);
+  const fileName = sanitizeFileName(`Novalane-${lease.rego}-activity-${getToday()}.csv`);
   const uri = await documentFiles.replace(getDriverId(), EXPORT_DIRECTORY, fileName, bytes);
   await documentFiles.share(uri, 'text/csv');
 }

@@ -30,18 +30,11 @@ function createPdf(pageTexts) {
 async function uploadStatement(driver, options = {}) {
   const { start = '2026-12-01', end = '2026-12-31', pageTexts = ['Benefit statement'] } = options;
   const pdf = createPdf(pageTexts);
-  const fields = { lease_ref: driver.leaseRow.lease_ref, period_start: start, period_end: end };
-
-  // Jest's React Native presets replace FormData, so the body is written out.
-  const boundary = 'statement-boundary';
-  const createPart = (parameters, value) =>
-    `--${boundary}\r\nContent-Disposition: form-data; ${parameters}\r\n\r\n${value}\r\n`;
-  const parts = [
-    ...Object.entries(fields).map(([name, value]) => createPart(`name="${name}"`, value)),
-    createPart('name="file"; filename="statement.pdf"', pdf),
-  ];
-  await driver.feed.post('/feed/statements', `${parts.join('')}--${boundary}--\r\n`, {
-    headers: { 'Content-Type': `multipart/form-data; boundary=${boundary}` },
+  await driver.feed.postForm('/feed/statements', {
+    lease_ref: driver.leaseRow.lease_ref,
+    period_start: start,
+    period_end: end,
+    file: new File([pdf], 'statement.pdf', { type: 'application/pdf' }),
   });
   return pdf;
 }

@@ -1,5 +1,6 @@
 import { formatShortDate } from '../../utils/dates';
 import { formatCount, formatKilometres } from '../../utils/numbers';
+import { describePace } from '../kilometres/kilometreOutlook';
 import { formatPeriod } from '../statements/formatPeriod';
 
 // Each function returns {text, color?} for one tile.
@@ -32,8 +33,7 @@ export function describeKilometres({ items, summary }) {
   if (summary.pace_difference_km === null) {
     return { text: `${formatKilometres(summary.driven_km)} driven` };
   }
-  const direction = summary.pace_difference_km > 0 ? 'over' : 'under';
-  return { text: `${formatKilometres(Math.abs(summary.pace_difference_km))} ${direction} pace` };
+  return { text: describePace(summary.pace_difference_km).label };
 }
 
 export function describeStatements({ items }) {
