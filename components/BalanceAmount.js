@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import useIsNarrow, { COMPACT_WIDTH } from '../hooks/useIsNarrow';
 import { setBalanceHidden, useIsBalanceHidden } from '../stores/balanceVisibility.store';
 import { MIN_TOUCH_SIZE, spacing } from '../styles/theme';
 import { formatShortDate } from '../utils/dates';
@@ -49,6 +50,7 @@ export default function BalanceAmount({ balance, onPress }) {
   const isHidden = useIsBalanceHidden();
   const { text, spokenText, color } = describeAmount(balance, isHidden);
   const notes = listNotes(balance, isHidden);
+  const isCompact = useIsNarrow(COMPACT_WIDTH);
   const Container = onPress ? Touchable : View;
 
   return (
@@ -63,7 +65,7 @@ export default function BalanceAmount({ balance, onPress }) {
           <Text
             adjustsFontSizeToFit
             numberOfLines={1}
-            variant="headline"
+            variant={isCompact ? 'title' : 'headline'}
             color={color}
             style={styles.amountText}
           >

@@ -48,13 +48,13 @@ function ChartLabel(textProps) {
   return <Text variant="chip" color="textSecondary" allowFontScaling={false} {...textProps} />;
 }
 
-/** Sits above the start of a level line, and under the end of a rising one. */
-function SeriesLabel({ label, points, scale }) {
+/** Sits above a level line at `labelSide`, and under the end of a rising one. */
+function SeriesLabel({ label, labelSide = 'left', points, scale }) {
   const startY = scale.getY(points[0].value);
   const endY = scale.getY(points.at(-1).value);
   const position =
     startY === endY
-      ? { left: DOT_RADIUS, top: startY - LABEL_HEIGHT - 2 }
+      ? { [labelSide]: DOT_RADIUS, top: startY - LABEL_HEIGHT - 2 }
       : { right: DOT_RADIUS, top: endY + (startY - endY) / 4 + spacing.xs };
   return <ChartLabel style={[styles.seriesLabel, position]}>{label}</ChartLabel>;
 }
@@ -81,8 +81,8 @@ function DateAxis({ startDate, endDate }) {
 
 /**
  * Draws `series` from `startDate` to `endDate`, later ones on top. A screen reader reads `summary`
- * in its place. A series is {points: [{date, value}], variant, color, label?, hasArea?}: `variant`
- * is a key of STROKES and `color` a key of `colors`. A series without points is left out.
+ * instead. A series is {points: [{date, value}], variant, color, label?, labelSide?, hasArea?}:
+ * `variant` is a key of STROKES and `color` a key of `colors`. One without points is left out.
  */
 export default function LineChart({ summary, startDate, endDate, series, height = 128 }) {
   const [width, setWidth] = useState(0);
@@ -104,8 +104,8 @@ export default function LineChart({ summary, startDate, endDate, series, height 
         )}
         {drawnSeries
           .filter(({ label }) => label)
-          .map(({ label, points }) => (
-            <SeriesLabel key={label} label={label} points={points} scale={scale} />
+          .map((seriesProps) => (
+            <SeriesLabel key={seriesProps.label} {...seriesProps} scale={scale} />
           ))}
       </View>
       <DateAxis startDate={startDate} endDate={endDate} />

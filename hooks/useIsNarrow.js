@@ -1,5 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
+/** Below this width, headline figures use a smaller size. */
+export const COMPACT_WIDTH = 360;
+
+/** Below this width, which only large text reaches, side-by-side content is stacked. */
+export const STACKED_WIDTH = 300;
+
 /** Returns whether the window is narrower than `minWidth` once the text size is allowed for. */
 export default function useIsNarrow(minWidth) {
   const { width, fontScale } = useWindowDimensions();

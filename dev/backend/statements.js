@@ -30,12 +30,12 @@ function createPdf(pageTexts) {
 async function uploadStatement(driver, options = {}) {
   const { start = '2026-12-01', end = '2026-12-31', pageTexts = ['Benefit statement'] } = options;
   const pdf = createPdf(pageTexts);
-  await driver.feed.postForm('/feed/statements', {
-    lease_ref: driver.leaseRow.lease_ref,
-    period_start: start,
-    period_end: end,
-    file: new File([pdf], 'statement.pdf', { type: 'application/pdf' }),
-  });
+  const form = new FormData();
+  form.append('lease_ref', driver.leaseRow.lease_ref);
+  form.append('period_start', start);
+  form.append('period_end', end);
+  form.append('file', new File([pdf], 'statement.pdf', { type: 'application/pdf' }));
+  await driver.feed.post('/feed/statements', form);
   return pdf;
 }
 

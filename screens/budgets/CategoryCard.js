@@ -7,9 +7,13 @@ import Divider from '../../components/Divider';
 import Figure from '../../components/Figure';
 import LineChart from '../../components/LineChart';
 import SplitRow from '../../components/SplitRow';
+import useIsNarrow, { COMPACT_WIDTH } from '../../hooks/useIsNarrow';
 import { spacing } from '../../styles/theme';
 import { formatWholeDollars } from '../../utils/money';
 import { describeRemaining, RISK_LABEL } from './budgetText';
+
+// A projection this many times the budget crosses the budget line where its label starts.
+const STEEP_PROJECTION_RATIO = 2.5;
 
 /** Stands in for the daily points until the detail has loaded. */
 function createStraightLine(budget) {
@@ -33,6 +37,7 @@ function SpendChart({ budget }) {
   const yearEndPoint = { date: budget.year_end, value: Number(budget.projected_annual_spend) };
   const projectionPoints =
     budget.cost_type === 'recurring' ? [spendPoints.at(-1), yearEndPoint] : [];
+  const isSteep = yearEndPoint.value > STEEP_PROJECTION_RATIO * Number(budget.annual_budget);
 
   return (
     <LineChart
@@ -49,6 +54,7 @@ function SpendChart({ budget }) {
           color: 'textSecondary',
           points: budgetPoints,
           label: `Budget ${budgetText}`,
+          labelSide: isSteep ? 'right' : 'left',
         },
         { variant: 'projection', color, points: projectionPoints },
         { variant: 'actual', color, points: spendPoints },
@@ -59,6 +65,7 @@ function SpendChart({ budget }) {
 
 export default function CategoryCard({ budget }) {
   const isAtRisk = budget.over_budget_risk;
+  const isCompact = useIsNarrow(COMPACT_WIDTH);
   return (
     <Card isAccent style={styles.card}>
       <SplitRow>
@@ -74,7 +81,7 @@ export default function CategoryCard({ budget }) {
           label="Projected"
           value={formatWholeDollars(budget.projected_annual_spend)}
           color={isAtRisk ? 'error' : 'text'}
-          align="right"
+          align={isCompact ? 'left' : 'right'}
         />
       </SplitRow>
     </Card>

@@ -41,7 +41,7 @@ function RequestChangeButton({ onPress }) {
 }
 
 function CategorySummary({ budget, isLeaseClosed }) {
-  const asOfText = `Your provider's figures are as of ${formatShortDate(budget.as_of)}.`;
+  const asOfText = `Figures as of ${formatShortDate(budget.as_of)}.`;
   return (
     <>
       <CategoryCard budget={budget} />

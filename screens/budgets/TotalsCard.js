@@ -3,14 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card';
 import Figure from '../../components/Figure';
-import useIsNarrow from '../../hooks/useIsNarrow';
+import useIsNarrow, { COMPACT_WIDTH, STACKED_WIDTH } from '../../hooks/useIsNarrow';
 import { spacing } from '../../styles/theme';
 import { formatWholeDollars } from '../../utils/money';
 import { describeRemaining } from './budgetText';
 import SpendDonut from './SpendDonut';
-
-const MIN_FULL_SIZE_WIDTH = 360;
-const MIN_SIDE_BY_SIDE_WIDTH = 300;
 
 function describeProgress({ items, totals }) {
   const spendText = `${formatWholeDollars(totals.spent_ytd)} of ${formatWholeDollars(totals.annual_budget)}`;
@@ -20,8 +17,8 @@ function describeProgress({ items, totals }) {
 }
 
 export default function TotalsCard({ budgetList }) {
-  const isCompact = useIsNarrow(MIN_FULL_SIZE_WIDTH);
-  const isStacked = useIsNarrow(MIN_SIDE_BY_SIDE_WIDTH);
+  const isCompact = useIsNarrow(COMPACT_WIDTH);
+  const isStacked = useIsNarrow(STACKED_WIDTH);
   const { remaining, spent_percent: spentPercent } = budgetList.totals;
 
   return (

@@ -11,13 +11,13 @@ import RegoPlate from '../../components/RegoPlate';
 import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import useIsNarrow from '../../hooks/useIsNarrow';
+import useIsNarrow, { STACKED_WIDTH } from '../../hooks/useIsNarrow';
 import { spacing } from '../../styles/theme';
 import { formatDate, formatMonthYear, formatWeekdayDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { formatCount } from '../../utils/numbers';
 
-const MIN_SIDE_BY_SIDE_WIDTH = 300;
+const MAX_INLINE_VEHICLE_LENGTH = 40;
 
 function NextDeduction({ lease }) {
   if (lease.next_deduction_date === null) {
@@ -81,10 +81,11 @@ function TermProgress({ lease }) {
 }
 
 export default function LeaseCard({ lease }) {
-  const isStacked = useIsNarrow(MIN_SIDE_BY_SIDE_WIDTH);
+  const isStacked = useIsNarrow(STACKED_WIDTH);
+  const hasLongName = lease.vehicle.length > MAX_INLINE_VEHICLE_LENGTH;
   return (
     <Card isAccent style={styles.card}>
-      <View style={[styles.vehicleRow, isStacked && styles.stacked]}>
+      <View style={[styles.vehicleRow, (isStacked || hasLongName) && styles.stacked]}>
         <View accessible style={styles.vehicle}>
           <Text variant="subheading">{lease.vehicle}</Text>
           <Text variant="caption" color="textSecondary">

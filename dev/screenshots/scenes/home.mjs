@@ -77,6 +77,22 @@ export const scenes = {
     await stage.setOnline(false);
   },
 
+  async 'odometer-prompt'(stage) {
+    const { http } = stage.backend;
+    await http.put('/dev/clock', { now: `${new Date().getFullYear() + 1}-03-31T02:00:00Z` });
+    try {
+      await openAsNewDriver(stage, { ...EMPTY_DRIVER, lease: { term_months: 60 } });
+      await stage.waitForText('31 March odometer reading');
+    } finally {
+      await http.put('/dev/clock', { now: null });
+    }
+  },
+
+  async electric({ openApp, waitForText }) {
+    await openApp({ email: 'zoe@example.com' });
+    await waitForText('is ready');
+  },
+
   switcher: openWithTwoLeases,
 
   async closed(stage) {
