@@ -56,33 +56,34 @@ export default function CardList({
   }
 
   return (
-    <SectionList
-      sections={sections.filter((section) => section.data.length > 0)}
-      keyExtractor={(item) => item.id}
-      renderItem={renderItem}
-      renderSectionHeader={renderSectionHeader}
-      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={
-        <>
-          <PagingFooter query={pagedQuery} />
-          {footer}
-        </>
-      }
-      onEndReached={loadNextPage}
-      refreshControl={refreshControl}
-      initialNumToRender={16}
-      stickySectionHeadersEnabled={false}
-      {...scrollProps}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+    <View style={styles.list}>
+      <SectionList
+        sections={sections.filter((section) => section.data.length > 0)}
+        keyExtractor={(item) => item.id}
+        renderItem={renderItem}
+        renderSectionHeader={renderSectionHeader}
+        ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={
+          <>
+            <PagingFooter query={pagedQuery} />
+            {footer}
+          </>
+        }
+        onEndReached={loadNextPage}
+        refreshControl={refreshControl}
+        initialNumToRender={16}
+        stickySectionHeadersEnabled={false}
+        {...scrollProps}
+        contentContainerStyle={styles.content}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Cancels the padding of Screen, so that the scroll indicator sits at the edge of the display.
-  list: { marginHorizontal: -spacing.screen },
+  list: { flex: 1, marginHorizontal: -spacing.screen },
   content: { flexGrow: 1, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   header: { gap: spacing.md, marginBottom: spacing.md },
   sectionTitle: { marginTop: spacing.xs, marginBottom: spacing.md },

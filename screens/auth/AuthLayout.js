@@ -17,8 +17,8 @@ import { colors, radii, spacing } from '../../styles/theme';
 const SHORT_WINDOW_HEIGHT = 700;
 
 /**
- * A navy banner over a rounded black sheet. The banner shrinks on a short phone and while the
- * keyboard is open, which keeps a field and its button in view.
+ * A navy banner over a rounded black sheet, which sits within reach of the thumb. The banner shrinks
+ * on a short phone and while the keyboard is open, which keeps a field and its button in view.
  */
 export default function AuthLayout({ title, message, onBack, children }) {
   const insets = useSafeAreaInsets();
@@ -38,7 +38,13 @@ export default function AuthLayout({ title, message, onBack, children }) {
             <IconButton icon="chevron-back" label="Back" onPress={onBack} style={styles.back} />
           )}
         </View>
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.screen }]}>
+        <View
+          style={[
+            styles.sheet,
+            isCompact && styles.expandedSheet,
+            { paddingBottom: insets.bottom + spacing.screen },
+          ]}
+        >
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -54,11 +60,17 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   statusBarBackground: { backgroundColor: colors.surfaceAccent },
   scrollContent: { flexGrow: 1, backgroundColor: colors.surfaceAccent },
-  banner: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, paddingVertical: 44 },
-  compactBanner: { flexDirection: 'row', paddingVertical: spacing.md },
-  back: { position: 'absolute', top: spacing.sm, left: spacing.sm },
-  sheet: {
+  banner: {
     flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: 44,
+  },
+  compactBanner: { flexGrow: 0, flexDirection: 'row', paddingVertical: spacing.md },
+  back: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  expandedSheet: { flexGrow: 1 },
+  sheet: {
     gap: spacing.md,
     paddingTop: spacing.xxl,
     paddingHorizontal: spacing.screen,

@@ -25,16 +25,27 @@ export default function CodeScreen({ navigation, route }) {
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const isWrongCode = verifyCode.error?.code === 'wrong_code';
 
+  function clearCode() {
+    inputRef.current?.clear();
+    setCode('');
+  }
+
   function submitCode(enteredCode) {
     if (verifyCode.isPending) return;
     sendCode.reset();
-    verifyCode.mutate({ email, code: enteredCode, linkToken });
+    verifyCode.mutate(
+      { email, code: enteredCode, linkToken },
+      {
+        onError(error) {
+          if (error.code === 'wrong_code') clearCode();
+        },
+      },
+    );
   }
 
   function resendCode() {
     verifyCode.reset();
-    inputRef.current.clear();
-    setCode('');
+    clearCode();
     sendCode.mutate(email, { onSuccess: restartCountdown });
   }
 
@@ -90,7 +101,7 @@ export default function CodeScreen({ navigation, route }) {
       />
       {remainingSeconds > 0 ? (
         <Text variant="label" color="textSecondary" align="center" style={styles.countdown}>
-          {`No email? You can ask for a new code in ${remainingSeconds} s.`}
+          {`You can ask for a new code in ${remainingSeconds} s.`}
         </Text>
       ) : (
         <Button

@@ -3,7 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../../components/Icon';
-import { colors, spacing } from '../../styles/theme';
+import { colors, paperTheme, spacing } from '../../styles/theme';
 import { tabRoutes } from './routes';
 
 const TAB_BAR_HEIGHT = 58;
@@ -44,5 +44,11 @@ export default function TabNavigator() {
 
 const styles = StyleSheet.create({
   tabBar: { paddingTop: spacing.xs, borderTopWidth: 0 },
-  label: { fontSize: 11, lineHeight: 14, marginHorizontal: -spacing.xs, maxWidth: 80 },
+  label: {
+    fontFamily: paperTheme.fonts.default.fontFamily,
+    fontSize: 11,
+    lineHeight: 14,
+    marginHorizontal: -spacing.xs,
+    maxWidth: 80,
+  },
 });

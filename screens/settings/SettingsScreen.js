@@ -4,11 +4,11 @@ import { getAdapters } from '../../adapters/registry';
 import FreshnessBanner from '../../components/FreshnessBanner';
 import ListRow from '../../components/ListRow';
 import LockOptions from '../../components/LockOptions';
+import RetryBanner from '../../components/RetryBanner';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import Text from '../../components/Text';
-import { getErrorMessage } from '../../services/errorMessages';
 import { useLeaseQuery } from '../../services/lease.service';
 import { changeLock, useLockCapabilities } from '../../services/lock.service';
 import { usePushPermission } from '../../services/push.service';
@@ -26,35 +26,20 @@ function SectionTitle({ children }) {
   );
 }
 
-function AccountRows({ leaseQuery }) {
-  if (leaseQuery.isPending) return <SkeletonRows isAccent rowCount={2} />;
-  if (!leaseQuery.data) {
-    return (
-      <RowGroup isAccent>
-        <ListRow
-          icon="refresh-outline"
-          title="Retry loading your account"
-          subtitle={getErrorMessage(leaseQuery.error)}
-          onPress={() => leaseQuery.refetch()}
-        />
-      </RowGroup>
-    );
-  }
-  const { driver, provider } = leaseQuery.data;
+function AccountCard({ leaseQuery }) {
+  if (leaseQuery.isPending) return <SkeletonRows isAccent rowCount={1} />;
+  if (!leaseQuery.data) return <RetryBanner query={leaseQuery} subject="your account" />;
+  const { name, email } = leaseQuery.data.driver;
   return (
     <RowGroup isAccent>
-      <ListRow
-        icon="person-outline"
-        title={driver.name ?? 'Your account'}
-        subtitle={driver.email}
-      />
-      <ListRow icon="business-outline" title={provider.name} subtitle="Your lease provider" />
+      <ListRow icon="person-outline" title={name ?? 'Your account'} subtitle={email} />
     </RowGroup>
   );
 }
 
 export default function SettingsScreen({ navigation }) {
   const leaseQuery = useLeaseQuery();
+  const lease = leaseQuery.data;
   const lockCapabilities = useLockCapabilities();
   const isLockOn = useLockStore((state) => state.setting === 'on');
   const pushPermission = usePushPermission();
@@ -63,13 +48,7 @@ export default function SettingsScreen({ navigation }) {
   return (
     <Screen title="Settings" onRefresh={leaseQuery.refetch}>
       <FreshnessBanner query={leaseQuery} />
-      <AccountRows leaseQuery={leaseQuery} />
-      {leaseQuery.data && <ProviderContact isAccent provider={leaseQuery.data.provider} />}
-
-      <SectionTitle>App lock</SectionTitle>
-      <LockOptions capabilities={lockCapabilities} isOn={isLockOn} onChange={changeLock} />
-
-      <SectionTitle>General</SectionTitle>
+      <AccountCard leaseQuery={leaseQuery} />
       <RowGroup isAccent>
         <ListRow
           icon="notifications-outline"
@@ -77,7 +56,23 @@ export default function SettingsScreen({ navigation }) {
           subtitle={isPushOff ? 'Off on this phone' : 'Choose what you hear about'}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
-        {leaseQuery.data && <ExportRow lease={leaseQuery.data} />}
+        {lease && <ExportRow lease={lease} />}
+      </RowGroup>
+
+      <SectionTitle>App lock</SectionTitle>
+      <LockOptions capabilities={lockCapabilities} isOn={isLockOn} onChange={changeLock} />
+
+      {lease && (
+        <>
+          <SectionTitle>Your lease provider</SectionTitle>
+          <RowGroup isAccent>
+            <ListRow icon="business-outline" title={lease.provider.name} />
+          </RowGroup>
+          <ProviderContact isAccent provider={lease.provider} />
+        </>
+      )}
+
+      <RowGroup>
         <SignOutRow />
       </RowGroup>
 

@@ -17,7 +17,7 @@ export const scenes = {
 
   async error(stage) {
     await openSettings(stage, { failedPaths: /^\/lease/ });
-    await stage.waitForText('Retry loading your account');
+    await stage.waitForText(/load your account/);
   },
 
   async 'offline-no-screen-lock'(stage) {
