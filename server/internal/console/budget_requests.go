@@ -30,7 +30,11 @@ type budgetRequestsPage struct {
 
 func (r *request) loadRequestQueue() (queue requestQueue, err error) {
 	state := model.RequestState(r.getStateFilter(string(model.RequestPending)))
-	if queue.Page, err = r.BudgetRequests.ListQueue(r.ctx, r.provider.ID, state, r.getPage()); err != nil {
+	listRequests := r.BudgetRequests.ListQueue
+	if state != model.RequestPending {
+		listRequests = r.BudgetRequests.ListHistory
+	}
+	if queue.Page, err = listRequests(r.ctx, r.provider.ID, state, r.getPage()); err != nil {
 		return queue, err
 	}
 	requestIDs := make([]uuid.UUID, len(queue.Items))
@@ -73,7 +77,7 @@ func decideBudgetRequest(r *request) error {
 	if err != nil {
 		return err
 	}
-	decision := budgetrequest.Decision{State: model.RequestState(r.form.Get("state")), Reason: r.form.Get("reason")}
+	decision := budgetrequest.Decision{State: model.RequestState(r.form.Get("state")), Reason: r.getReason()}
 	if decision.State == model.RequestApproved {
 		deduction, err := parseField(r.form, "next_deduction_amount", cell.ParseAmount)
 		if err != nil {

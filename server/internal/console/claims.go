@@ -43,7 +43,11 @@ func (r *request) loadClaimQueue() (queue claimQueue, err error) {
 		CategoryName: r.query.Get("category"),
 		LeaseIDs:     queue.Selection.LeaseIDs,
 	}
-	if queue.Page, err = r.Claims.ListQueue(r.ctx, r.provider.ID, queue.Filter, r.getPage()); err != nil {
+	listClaims := r.Claims.ListQueue
+	if queue.IsHistory() {
+		listClaims = r.Claims.ListHistory
+	}
+	if queue.Page, err = listClaims(r.ctx, r.provider.ID, queue.Filter, r.getPage()); err != nil {
 		return queue, err
 	}
 	claimIDs := make([]uuid.UUID, len(queue.Items))
@@ -52,6 +56,11 @@ func (r *request) loadClaimQueue() (queue claimQueue, err error) {
 	}
 	queue.queuePosition = r.findQueuePosition("claim", claimIDs)
 	return queue, nil
+}
+
+// IsHistory reports whether the claims are settled, and so listed newest first.
+func (q claimQueue) IsHistory() bool {
+	return !slices.Contains(model.PendingClaimStates, q.Filter.State)
 }
 
 // IsFiltered reports whether anything but the state narrows the queue.
@@ -109,7 +118,7 @@ func decideClaim(r *request) error {
 	if err != nil {
 		return err
 	}
-	decision := claim.Decision{State: model.ClaimState(r.form.Get("state")), Reason: r.form.Get("reason")}
+	decision := claim.Decision{State: model.ClaimState(r.form.Get("state")), Reason: r.getReason()}
 	row, err := r.Claims.Decide(r.ctx, r.provider, r.staff.Actor(), r.getID("claim"), decision)
 	if apperror.HasCode(err, "claim_state_conflict") {
 		err = newAlreadyDecidedError("claim", string(row.State))

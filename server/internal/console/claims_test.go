@@ -61,6 +61,17 @@ func TestQueueFiltersByCategoryAndSearch(t *testing.T) {
 	}
 }
 
+func TestQueueListsWaitingClaimsOldestFirstAndSettledClaimsNewestFirst(t *testing.T) {
+	owner := newTenant(t)
+	for _, amount := range []string{"11.11", "22.22"} {
+		owner.createClaim(amount)
+		owner.createClaim(amount, func(claim *model.Claim) { claim.State = model.ClaimWithdrawn })
+	}
+
+	require.Contains(t, owner.admin.getText("/console/claims"), "$11.11 Fuel · just now Sam Example $22.22")
+	require.Contains(t, owner.admin.getText("/console/claims?state=withdrawn"), "$22.22 Fuel · just now Sam Example $11.11")
+}
+
 func TestDecisionOpensFollowingClaimAndKeepsFilters(t *testing.T) {
 	owner := newTenant(t)
 	owner.createClaim("10")

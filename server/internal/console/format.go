@@ -16,6 +16,11 @@ import (
 	"novalane/server/internal/money"
 )
 
+const (
+	dateLayout = "2 Jan 2006"
+	timeLayout = "3:04 pm"
+)
+
 var labelReplacer = strings.NewReplacer(
 	"_gst", " GST", "_ytd", " this year", "_url", " website", "_ref", " reference", "_", " ", ".", " ",
 )
@@ -34,7 +39,18 @@ func getStateTone(state any) string {
 	return "neutral"
 }
 
-func formatDate(date civildate.Date) string { return date.Format("2 Jan 2006") }
+func formatDate(date civildate.Date) string { return date.Format(dateLayout) }
+
+// formatValue writes a recorded date or instant in words, and leaves any other value as it is.
+func formatValue(value string) string {
+	if date, err := civildate.Parse(value); err == nil {
+		return formatDate(date)
+	}
+	if instant, err := time.Parse(time.RFC3339, value); err == nil {
+		return instant.Format(dateLayout + ", " + timeLayout)
+	}
+	return value
+}
 
 func formatNumber(number int) string { return message.NewPrinter(language.English).Sprint(number) }
 

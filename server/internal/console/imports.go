@@ -17,9 +17,9 @@ const importsPath = basePath + "/imports"
 // importKindOptions is in the order in which a new provider imports.
 var importKindOptions = []option{
 	{string(model.ImportLeases), "Leases", "Drivers, vehicles and terms"},
-	{string(model.ImportBalances), "Balances", "What each driver has available"},
+	{string(model.ImportBalances), "Balances", "What each driver has left"},
 	{string(model.ImportBudgets), "Budgets", "Categories and spend so far"},
-	{string(model.ImportTransactions), "Transactions", "Card spending and paid claims"},
+	{string(model.ImportTransactions), "Transactions", "Card spending and claims"},
 }
 
 func showImports(r *request) error {

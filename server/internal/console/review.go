@@ -3,6 +3,7 @@ package console
 import (
 	"cmp"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -67,3 +68,6 @@ func (r *request) getStateFilter(defaultState string) string {
 	r.query.Set("state", cmp.Or(r.query.Get("state"), defaultState))
 	return r.query.Get("state")
 }
+
+// getReason undoes the CRLF line ends of a submitted textarea, so that the length is what the browser counted.
+func (r *request) getReason() string { return strings.ReplaceAll(r.form.Get("reason"), "\r\n", "\n") }

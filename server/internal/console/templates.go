@@ -24,6 +24,7 @@ var templateFunctions = template.FuncMap{
 	"formatQuantity": formatQuantity,
 	"formatSentence": formatSentence,
 	"formatSigned":   formatSigned,
+	"formatValue":    formatValue,
 	"getStateTone":   getStateTone,
 }
 

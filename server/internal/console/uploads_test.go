@@ -10,6 +10,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
 
 	"novalane/server/internal/model"
 )
@@ -68,6 +69,19 @@ func TestImportWithoutFileAsksForOne(t *testing.T) {
 	response := owner.admin.submit("/console/imports", submission{url.Values{"kind": {"leases"}}, []upload{}})
 
 	require.Contains(t, extractText(response.RequireStatus(http.StatusUnprocessableEntity)), "Choose a file to upload.")
+}
+
+func TestImportPreviewsWorkbook(t *testing.T) {
+	owner := newTenant(t)
+	workbook := excelize.NewFile()
+	require.NoError(t, workbook.SetSheetRow("Sheet1", "A1", &[]any{"Lease Ref", "Available", "As Of"}))
+	require.NoError(t, workbook.SetSheetRow("Sheet1", "A2", &[]any{owner.Lease.LeaseRef, 917.6, "10/1/2027"}))
+	content, err := workbook.WriteToBuffer()
+	require.NoError(t, err)
+
+	text := owner.admin.getText(owner.previewBalances(content.String()))
+
+	require.Contains(t, text, "Available: 1000.00 → 917.60")
 }
 
 func TestImportIsConfirmedOnce(t *testing.T) {

@@ -113,7 +113,7 @@ func (v view) FormatDay(instant time.Time) string {
 
 // FormatTime returns the time of day of instant in the provider's time zone.
 func (v view) FormatTime(instant time.Time) string {
-	return instant.In(v.Staff.Provider.Location()).Format("3:04 pm")
+	return instant.In(v.Staff.Provider.Location()).Format(timeLayout)
 }
 
 // FormatInstant returns the date and time of instant in the provider's time zone.

@@ -37,6 +37,12 @@ function showChosenFiles({ target: input }) {
     files.length === 1 ? files[0].name : `${files.length} files chosen`;
 }
 
+/** Repeats a date in words, because a browser set to US English shows 11 January as 01/11. */
+function showDateInWords(input) {
+  const options = { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' };
+  input.parentElement.dataset.date = input.valueAsDate?.toLocaleDateString('en-AU', options) ?? '';
+}
+
 async function copySecret({ currentTarget: button }) {
   const secret = document.getElementById(button.dataset.copy);
   getSelection().selectAllChildren(secret);
@@ -58,6 +64,8 @@ addListeners('[data-auto-submit]', 'change', (event) => event.target.form.reques
 addListeners('.drop-zone input', 'change', showChosenFiles);
 addListeners('[data-copy]', 'click', copySecret);
 addListeners('form', 'submit', handleSubmit);
+addListeners('[type=date]', 'input', (event) => showDateInWords(event.target));
+document.querySelectorAll('[type=date]').forEach(showDateInWords);
 // The back button restores a page as it was left, busy state included.
 window.addEventListener('pageshow', clearBusyState);
 document.querySelector('[aria-invalid=true]')?.focus();

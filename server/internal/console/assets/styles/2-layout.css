@@ -75,6 +75,7 @@
   padding: 20px 28px 40px;
 }
 
+.page-centered { justify-content: center; max-width: none; min-height: 70vh; }
 .page-narrow { max-width: 820px; }
 
 .page-header {

@@ -76,7 +76,7 @@
   text-align: center;
 }
 
-.empty p { max-width: 400px; color: var(--text-secondary); }
+.empty p { max-width: 400px; text-wrap: balance; color: var(--text-secondary); }
 .empty .button { margin-top: 12px; }
 .empty-line { padding: 20px 16px; color: var(--text-secondary); }
 
@@ -132,7 +132,7 @@ tr:has(.row-link) { position: relative; }
 .row-link:hover { text-decoration: none; }
 
 .changes { display: grid; gap: 2px; font-size: 13px; overflow-wrap: anywhere; }
-.changes del { color: var(--text-secondary); }
+.changes del { color: var(--text-secondary); text-decoration: none; }
 .changes ins { text-decoration: none; }
 
 dialog {

@@ -30,8 +30,9 @@
 .button-pair { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
 
 .fields { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 14px 16px; }
-.field { display: flex; flex-direction: column; gap: 6px; min-width: 0; }
+.field { position: relative; display: flex; flex-direction: column; gap: 6px; min-width: 0; }
 .field > label { color: var(--text-secondary); font-size: 13px; }
+.field::after { position: absolute; inset: 0 0 auto auto; content: attr(data-date); font-size: 13px; }
 .field-error { color: var(--error); font-size: 13px; }
 .field-wide { grid-column: 1 / -1; }
 .field-code input { height: 60px; font-size: 28px; letter-spacing: 12px; text-align: center; }
@@ -74,7 +75,7 @@ select.input {
 .toolbar > select { width: auto; }
 .toolbar > .field:not(.field-grow) { width: 168px; }
 /* A control without a label lines up with the inputs of its labelled neighbours. */
-.toolbar:has(.field) > :not(.field) { margin-top: 24px; }
+.toolbar:has(.field) > :where(:not(.field)) { margin-top: 24px; }
 
 .option { display: flex; align-items: center; gap: 12px; cursor: pointer; }
 
@@ -116,8 +117,11 @@ form:not(:has([value='balances']:checked, [value='budgets']:checked)) .snapshot-
   box-shadow: 0 0 24px 8px var(--background);
 }
 
-.action-bar .input { width: 150px; }
 .secret { flex: 1; font-size: 16px; overflow-wrap: anywhere; user-select: all; }
+
+@media (width < 1100px) {
+  .toolbar.toolbar-long > .search { flex-basis: 100%; margin-top: 0; }
+}
 
 @media (width < 600px) {
   .fields { grid-template-columns: 100%; }

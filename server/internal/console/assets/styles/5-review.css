@@ -48,6 +48,7 @@
 
 .review-panel, .review-facts { display: flex; flex-direction: column; gap: 12px; min-height: 0; }
 .review-facts { flex: 1; overflow-y: auto; }
+.review-panel-compact .review-facts { flex: 0 1 auto; }
 .review-facts > *, .review-panel > form { flex: none; }
 .review-panel > form { gap: 12px; }
 .review .card-accent { gap: 12px; }

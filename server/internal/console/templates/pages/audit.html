@@ -3,8 +3,8 @@
 {{define "content"}}
 <div class="page">
   <header><h1>Audit log</h1><p class="caption">Who changed what, newest first. Times are in {{.Staff.Provider.TimeZone}}.</p></header>
-  <form class="toolbar" action="/console/audit" role="search">
-    {{template "search-box" dict "Form" .Query "Label" "Person, action or lease reference"}}
+  <form class="toolbar toolbar-long" action="/console/audit" role="search">
+    {{template "search-box" dict "Form" .Query "Label" "Email, action or lease reference"}}
     {{template "select-field" dict "Form" .Query "Name" "actor" "Label" "Changed by" "Options" (listOptions "" "Anyone" "staff" "Staff" "driver" "Drivers" "feed" "The feed")}}
     {{template "text-field" dict "Form" .Query "Name" "from" "Label" "From" "Type" "date"}}
     {{template "text-field" dict "Form" .Query "Name" "until" "Label" "To" "Type" "date"}}

@@ -8,7 +8,7 @@
     <header>
       <div>
         <h1>{{formatLabel $state}} requests</h1>
-        <p class="caption">{{if eq $state "pending"}}{{formatCount .Counts.PendingRequests}} waiting · oldest first{{else}}Oldest first{{end}}</p>
+        <p class="caption">{{if eq $state "pending"}}{{formatCount .Counts.PendingRequests}} waiting · oldest first{{else}}Newest first{{end}}</p>
       </div>
       <form class="toolbar" action="/console/budget-requests">
         {{template "filter-select" dict "Form" .Query "Name" "state" "Label" "State" "Options" (listOptions "pending" "Pending" "approved" "Approved" "declined" "Declined")}}
@@ -35,7 +35,7 @@
     {{if .Data.Review}}
     <div class="review">
       {{template "request-context" .}}
-      <div class="review-panel">
+      <div class="review-panel review-panel-compact">
         {{template "request-facts" .}}
         {{if eq .Data.Review.State "pending"}}{{template "request-decision" .}}
         {{else if $queue.NextID}}<a class="button" href="{{.KeepQuery (printf "/console/budget-requests/%s" $queue.NextID)}}">Open the next request</a>{{end}}
@@ -88,7 +88,7 @@
   <section class="card card-accent" aria-label="Request">
     <div>
       <div class="spread"><h2 class="headline">{{$request.NewAnnual.FormatCurrency}}</h2>{{template "state-chip" $request.State}}</div>
-      <p class="caption">{{$request.CategoryName}} a year, from {{$request.PreviousAnnual.FormatCurrency}}</p>
+      <p class="caption">{{$request.CategoryName}} · was {{$request.PreviousAnnual.FormatCurrency}} a year</p>
     </div>
     <hr>
     {{template "driver-link" $request}}

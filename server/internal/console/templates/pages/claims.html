@@ -8,7 +8,7 @@
     <header>
       <div>
         <h1>{{formatLabel $queue.Filter.State}} claims</h1>
-        <p class="caption">{{if $isWaiting}}{{formatCount .Counts.SubmittedClaims}} waiting · oldest first{{else}}Oldest first{{end}}</p>
+        <p class="caption">{{if $isWaiting}}{{formatCount .Counts.SubmittedClaims}} waiting · oldest first{{else if $queue.IsHistory}}Newest first{{else}}Oldest first{{end}}</p>
       </div>
       <form class="toolbar" action="/console/claims" role="search">
         {{template "search-box" dict "Form" .Query "Label" "Name, email, rego or reference"}}
@@ -88,7 +88,7 @@
     <hr>
     <dl class="figures">
       {{template "balance-figure" $claim.Balance}}
-      <div><dt>{{$claim.CategoryName}} left</dt><dd>{{template "amount" $claim.Category.Remaining}}</dd></div>
+      <div><dt>{{if le (len $claim.CategoryName) 16}}{{$claim.CategoryName}}{{else}}Budget{{end}} left</dt><dd>{{template "amount" $claim.Category.Remaining}}</dd></div>
     </dl>
   </section>
   <ul class="card checks" aria-label="Checks">{{range $claim.Checks}}{{template "check" .}}{{end}}</ul>

@@ -69,15 +69,15 @@
       <tbody>
         {{range .Categories}}
         <tr>
-          <td class="tone-{{if .IsAtRisk}}error{{else}}success{{end}}">
-            <div class="spread"><strong>{{.Category.Name}}</strong>{{if .IsAtRisk}}<span class="chip">Over-budget risk</span>{{end}}</div>
+          <td class="tone-{{if .Remaining.IsNegative}}error{{else if .IsAtRisk}}primary{{else}}success{{end}}">
+            <div class="row"><strong>{{.Category.Name}}</strong>{{if .IsAtRisk}}<span class="chip">Over-budget risk</span>{{end}}</div>
             <progress max="100" value="{{.SpentPercent}}" aria-label="Share of the budget spent"></progress>
           </td>
           <td class="align-end">{{template "amount" .Category.AnnualBudget}}</td>
           <td class="align-end">{{template "amount" .Spent}}</td>
           <td class="align-end wide-only">{{template "amount" .Remaining}}</td>
           <td class="align-end">{{template "amount" .Projection}}</td>
-          <td><a class="button button-small button-quiet link" href="/console/leases/{{$.Lease.ID}}/budgets/{{.Category.ID}}" aria-label="Edit {{.Category.Name}}">Edit</a></td>
+          <td><a class="button button-small" href="/console/leases/{{$.Lease.ID}}/budgets/{{.Category.ID}}" aria-label="Edit {{.Category.Name}}">Edit</a></td>
         </tr>
         {{end}}
       </tbody>

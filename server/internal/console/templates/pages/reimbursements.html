@@ -12,7 +12,7 @@
           <thead>
             <tr>
               <th class="cell-shrink"><input type="checkbox" aria-label="Select all" data-select-all></th>
-              <th>Driver</th><th>Claim</th><th><span class="visually-hidden">Flags</span></th><th class="align-end">Balance</th><th class="align-end">Amount</th>
+              <th>Driver</th><th>Claim</th><th class="align-end">Balance</th><th class="align-end">Amount</th>
             </tr>
           </thead>
           <tbody>
@@ -23,9 +23,9 @@
                   aria-label="{{.Amount.FormatCurrency}} for {{template "driver-name" .}}" {{if $.Form.Has "claim_id" .ID.String}}checked{{end}}>
               </td>
               <td><a href="/console/leases/{{.LeaseID}}"><strong class="truncate">{{template "driver-name" .}}</strong></a><span class="caption truncate">{{.LeaseRef}} · {{.Rego}}</span></td>
-              <td><a href="/console/claims/{{.ID}}?state=approved">{{.CategoryName}}</a><span class="caption no-wrap">{{formatDate .ReceiptDate}}</span></td>
               <td>
                 <div class="row">
+                  <div><a href="/console/claims/{{.ID}}?state=approved">{{.CategoryName}}</a><span class="caption">{{formatDate .ReceiptDate}}</span></div>
                   {{if .IsAboveBalance}}<span class="chip tone-error">Above balance</span>{{end}}
                   {{if .Duplicates}}<span class="chip tone-primary">Possible duplicate</span>{{end}}
                 </div>

@@ -46,8 +46,8 @@
   {{range .}}
   <li>
     <span class="secondary">{{formatLabel .Field}}:</span>
-    {{with .OldValue}}<del>{{.}}</del> →{{end}}
-    {{with .NewValue}}<ins>{{.}}</ins>{{else}}<i>none</i>{{end}}
+    {{with .OldValue}}<del>{{formatValue .}}</del> →{{end}}
+    {{with .NewValue}}<ins>{{formatValue .}}</ins>{{else}}<i>none</i>{{end}}
   </li>
   {{end}}
 </ul>
