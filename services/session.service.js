@@ -37,34 +37,35 @@ export function unloadSession({ wasExpired = false } = {}) {
   resetLock();
 }
 
-async function endSession({ wasExpired }) {
+async function endSession(driverId, { wasExpired }) {
   const { secureStore, pushGateway } = getAdapters();
-  const deletion = deleteDownloadedData(useSessionStore.getState().driverId);
+  const deletion = deleteDownloadedData(driverId);
   unloadSession({ wasExpired });
   await Promise.all([deletion, secureStore.removeItem(SESSION_KEY), pushGateway.dismissAll()]);
 }
 
 /** Returns to sign-in after a 401. Unsent claims and readings wait for the same driver. */
 export async function expireSession() {
-  if (useSessionStore.getState().token) await endSession({ wasExpired: true });
+  const { driverId } = useSessionStore.getState();
+  if (driverId) await endSession(driverId, { wasExpired: true });
 }
 
-async function revokeSession() {
-  await scheduleRevocation(useSessionStore.getState().token);
-  await endSession({ wasExpired: false });
+async function revokeSession({ token, driverId }) {
+  await scheduleRevocation(token);
+  await endSession(driverId, { wasExpired: false });
   revokePendingTokens();
 }
 
 /** Ends the session, offline too, and deletes everything that the phone holds for the driver. */
 export async function signOut() {
-  const { driverId } = useSessionStore.getState();
-  await revokeSession();
-  await deleteUnsentData(driverId);
+  const session = useSessionStore.getState();
+  await revokeSession(session);
+  await deleteUnsentData(session.driverId);
 }
 
 /** The way past a lock that cannot be opened. Unsent claims and readings are kept. */
 export async function signOutFromLock() {
-  const { driverId } = useSessionStore.getState();
-  await revokeSession();
-  await deleteLockSetting(driverId);
+  const session = useSessionStore.getState();
+  await revokeSession(session);
+  await deleteLockSetting(session.driverId);
 }

@@ -1,5 +1,7 @@
 // Usage: npm run screenshots -- [--tall] [--skip-build] [name filter...]
 // Saves each scene of ./scenes as screenshots/<file>-<scene>-<width>.png.
+// Without a filter it then draws the console.
+import { execFileSync } from 'node:child_process';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -87,4 +89,11 @@ try {
 } finally {
   preview.stop();
   await Promise.all([browser.close(), server?.stop()]);
+}
+
+if (filters.length === 0) {
+  execFileSync(process.execPath, ['dev/screenshots/console.mjs'], {
+    cwd: ROOT_DIRECTORY,
+    stdio: 'inherit',
+  });
 }
