@@ -7,12 +7,14 @@ import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { getCategoryIcon } from '../../constants/categoryIcons';
+import useIsNarrow, { STACKED_WIDTH } from '../../hooks/useIsNarrow';
 import { spacing } from '../../styles/theme';
 import { formatWholeDollars } from '../../utils/money';
 import { RISK_LABEL, splitRemaining } from './budgetText';
 
 export default function BudgetRow({ budget, onPress }) {
   const { name, over_budget_risk: isAtRisk } = budget;
+  const isStacked = useIsNarrow(STACKED_WIDTH);
   const tone = isAtRisk ? 'error' : 'primary';
   const { amount, isOver } = splitRemaining(budget.remaining);
   const remainingText = `${formatWholeDollars(amount)} ${isOver ? 'over' : 'left'}`;
@@ -35,14 +37,14 @@ export default function BudgetRow({ budget, onPress }) {
       <View style={styles.summary}>
         <IconDisc icon={getCategoryIcon(name)} tone={tone} />
         <View style={styles.lines}>
-          <View style={styles.titleLine}>
+          <View style={isStacked ? styles.stackedTitleLine : styles.titleLine}>
             <View style={styles.title}>
               <Text variant="bodyStrong" style={styles.name}>
                 {name}
               </Text>
               {isAtRisk && <Chip tone="error" label={RISK_LABEL} style={styles.chip} />}
             </View>
-            <Text variant="bodyStrong" align="right" style={styles.remaining}>
+            <Text variant="bodyStrong" style={!isStacked && styles.remaining}>
               {remainingText}
             </Text>
           </View>
@@ -72,8 +74,10 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', gap: spacing.sm },
+  stackedTitleLine: { gap: 2 },
   title: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -82,6 +86,6 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   chip: { flexShrink: 1, paddingVertical: 2 },
-  remaining: { maxWidth: '50%' },
+  remaining: { maxWidth: '50%', textAlign: 'right' },
   details: { rowGap: 0 },
 });

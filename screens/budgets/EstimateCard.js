@@ -9,6 +9,7 @@ import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { PAY_PERIOD_NAMES } from '../../constants/payPeriods';
 import useDebouncedValue from '../../hooks/useDebouncedValue';
+import useIsNarrow, { STACKED_WIDTH } from '../../hooks/useIsNarrow';
 import { useDeductionEstimateQuery } from '../../services/budgetRequests.service';
 import { useIsOnline } from '../../stores/network.store';
 import { spacing } from '../../styles/theme';
@@ -37,6 +38,7 @@ function Difference({ estimate }) {
 /** The effect on pay of `newAnnual`, an API amount that is null while the typed text is invalid. */
 export default function EstimateCard({ lease, categoryId, newAnnual }) {
   const isOnline = useIsOnline();
+  const isStacked = useIsNarrow(STACKED_WIDTH);
   const debouncedAnnual = useDebouncedValue(newAnnual, DEBOUNCE_DELAY_MS);
   const estimateQuery = useDeductionEstimateQuery(categoryId, debouncedAnnual);
   const estimate = newAnnual === null ? undefined : estimateQuery.data;
@@ -80,11 +82,11 @@ export default function EstimateCard({ lease, categoryId, newAnnual }) {
           label={`Each ${PAY_PERIOD_NAMES[lease.pay_frequency]} now`}
           value={currentDeduction ? formatMoney(currentDeduction) : NO_AMOUNT}
         />
-        <Icon name="arrow-forward" color="textSecondary" />
+        {!isStacked && <Icon name="arrow-forward" color="textSecondary" />}
         <Figure
           label="After the change"
           value={estimate ? formatMoney(estimate.new_deduction) : NO_AMOUNT}
-          align="right"
+          align={isStacked ? 'left' : 'right'}
           style={isOutdated && styles.outdated}
         />
       </SplitRow>

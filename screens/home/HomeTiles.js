@@ -5,23 +5,22 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import { SkeletonBlock } from '../../components/Skeleton';
 import Text from '../../components/Text';
-import useIsNarrow from '../../hooks/useIsNarrow';
+import useIsNarrow, { STACKED_WIDTH } from '../../hooks/useIsNarrow';
 import { NOT_OFFERED_MESSAGE } from '../../services/errorMessages';
-import { useQueuedClaims } from '../../services/queue.service';
+import { useQueuedClaims, useQueuedReadings } from '../../services/queue.service';
 import { spacing } from '../../styles/theme';
 import {
   describeBudgets,
   describeClaims,
   describeKilometres,
-  describeQueuedClaims,
+  describeQueuedItems,
   describeStatements,
 } from './tileSubtitles';
 
-const MIN_TWO_COLUMN_WIDTH = 280;
 const TILE_COUNT = 4;
 
 function TileCard({ style, ...cardProps }) {
-  const isSingleColumn = useIsNarrow(MIN_TWO_COLUMN_WIDTH);
+  const isSingleColumn = useIsNarrow(STACKED_WIDTH);
   return <Card style={[styles.tile, isSingleColumn && styles.fullWidth, style]} {...cardProps} />;
 }
 
@@ -52,7 +51,9 @@ function Tile({ name, icon, subtitle, isOffered = true }) {
   );
 }
 
-function createSubtitle(query, describeData) {
+/** What has not reached the server comes before the server's figures. */
+function createSubtitle(query, describeData, queuedItems = []) {
+  if (queuedItems.length > 0) return describeQueuedItems(queuedItems);
   if (query.data !== undefined) return describeData(query.data);
   return { text: query.isError ? "Couldn't load" : null };
 }
@@ -66,10 +67,7 @@ export default function HomeTiles({
 }) {
   const { features } = lease.provider;
   const queuedClaims = useQueuedClaims();
-  const claimsSubtitle =
-    queuedClaims.length > 0
-      ? describeQueuedClaims(queuedClaims)
-      : createSubtitle(balanceQuery, describeClaims);
+  const queuedReadings = useQueuedReadings();
 
   return (
     <View style={styles.grid}>
@@ -81,13 +79,13 @@ export default function HomeTiles({
       <Tile
         name="Claims"
         icon="receipt-outline"
-        subtitle={claimsSubtitle}
+        subtitle={createSubtitle(balanceQuery, describeClaims, queuedClaims)}
         isOffered={features.includes('claims')}
       />
       <Tile
         name="Kilometres"
         icon="speedometer-outline"
-        subtitle={createSubtitle(readingsQuery, describeKilometres)}
+        subtitle={createSubtitle(readingsQuery, describeKilometres, queuedReadings)}
         isOffered={features.includes('km')}
       />
       <Tile

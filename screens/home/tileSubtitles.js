@@ -16,12 +16,12 @@ export function describeClaims(balance) {
   return { text: pendingCount === 0 ? 'None in progress' : `${pendingCount} in progress` };
 }
 
-export function describeQueuedClaims(queuedClaims) {
-  const refusedCount = queuedClaims.filter((claim) => claim.refusalCode).length;
+export function describeQueuedItems(queuedItems) {
+  const refusedCount = queuedItems.filter((item) => item.refusalCode).length;
   if (refusedCount > 0) {
     return { text: `${formatCount(refusedCount, 'needs', 'need')} attention`, color: 'error' };
   }
-  return { text: `${queuedClaims.length} waiting to send`, color: 'primary' };
+  return { text: `${queuedItems.length} waiting to send`, color: 'primary' };
 }
 
 export function describeKilometres({ items, summary }) {

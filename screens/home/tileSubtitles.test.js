@@ -1,6 +1,6 @@
-import { describeKilometres, describeQueuedClaims } from './tileSubtitles';
+import { describeKilometres, describeQueuedItems } from './tileSubtitles';
 
-describe('describeQueuedClaims', () => {
+describe('describeQueuedItems', () => {
   const WAITING = { refusalCode: null };
   const REFUSED = { refusalCode: 'receipt_date_too_old' };
 
@@ -8,8 +8,8 @@ describe('describeQueuedClaims', () => {
     [[WAITING, WAITING], '2 waiting to send'],
     [[WAITING, REFUSED], '1 needs attention'],
     [[REFUSED, REFUSED], '2 need attention'],
-  ])('%j is "%s"', (queuedClaims, expectedText) => {
-    expect(describeQueuedClaims(queuedClaims).text).toBe(expectedText);
+  ])('%j is "%s"', (queuedItems, expectedText) => {
+    expect(describeQueuedItems(queuedItems).text).toBe(expectedText);
   });
 });
 
