@@ -1,7 +1,9 @@
 import dayjs from 'dayjs';
 
-const WIDTH = 900;
-const HEIGHT = 760;
+const WIDTH = 1500;
+const HEIGHT = 1000;
+const PAPER = { left: 300, top: 60, width: 900, height: 760 };
+const TILT_RADIANS = -0.015;
 
 /** Draws a fuel receipt for $82.40, dated yesterday, and returns it as a JPEG data URI. */
 export function drawSampleReceipt() {
@@ -16,8 +18,12 @@ export function drawSampleReceipt() {
   ];
   const canvas = Object.assign(document.createElement('canvas'), { width: WIDTH, height: HEIGHT });
   const context = canvas.getContext('2d');
-  context.fillStyle = '#F4F1E8';
+  context.fillStyle = '#141414';
   context.fillRect(0, 0, WIDTH, HEIGHT);
+  context.translate(PAPER.left, PAPER.top);
+  context.rotate(TILT_RADIANS);
+  context.fillStyle = '#F4F1E8';
+  context.fillRect(0, 0, PAPER.width, PAPER.height);
   context.fillStyle = '#222222';
   context.font = '48px monospace';
   lines.forEach((line, index) => context.fillText(line, 90, 140 + index * 85));

@@ -1,11 +1,14 @@
 import { useFormState } from 'react-hook-form';
 
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import DiscardChangesDialog from '../../components/DiscardChangesDialog';
 import ErrorBanner from '../../components/ErrorBanner';
 import FreshnessBanner from '../../components/FreshnessBanner';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
+import useIosAnnouncement from '../../hooks/useIosAnnouncement';
+import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import { useBudgetsQuery } from '../../services/budgets.service';
 
 const FIELD_NAMES = {
@@ -29,11 +32,26 @@ function InvalidFieldSummary({ control }) {
   );
 }
 
+/** Sits beside the button, so that it is seen before Submit. With the keyboard up, one line. */
+function DuplicateBanner({ message }) {
+  const title = 'Possible duplicate';
+  const isKeyboardVisible = useIsKeyboardVisible();
+  useIosAnnouncement(`${title}. ${message}`);
+  return (
+    <Banner
+      tone="primary"
+      icon="copy-outline"
+      title={title}
+      message={isKeyboardVisible ? null : message}
+    />
+  );
+}
+
 /** The frame around the fields of `claimForm`, the result of useClaimForm. */
 export default function ClaimFormScreen({
   title,
   claimForm,
-  submitLabel = 'Submit claim',
+  duplicateWarning,
   isBlocked = false,
   onSubmit,
   children,
@@ -42,10 +60,11 @@ export default function ClaimFormScreen({
   const budgetsQuery = useBudgetsQuery();
   const footer = (
     <>
+      {duplicateWarning && <DuplicateBanner message={duplicateWarning} />}
       <ErrorBanner error={saveError} />
       <InvalidFieldSummary control={form.control} />
       <Button
-        label={submitLabel}
+        label={duplicateWarning ? 'Submit anyway' : 'Submit claim'}
         isLoading={isSaving}
         isDisabled={isBlocked}
         onPress={form.handleSubmit(onSubmit)}

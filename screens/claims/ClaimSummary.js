@@ -29,7 +29,7 @@ export default function ClaimSummary({ claim }) {
         )}
       </SplitRow>
       <Divider />
-      <SplitRow>
+      <SplitRow style={styles.fields}>
         <Figure
           label="Category"
           variant="bodyStrong"
@@ -64,5 +64,6 @@ export default function ClaimSummary({ claim }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  category: { flex: 1 },
+  fields: { alignItems: 'flex-start' },
+  category: { flexGrow: 1, flexBasis: 120 },
 });

@@ -1,7 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
 import AmountField from '../../components/AmountField';
-import Banner from '../../components/Banner';
 import DateField from '../../components/DateField';
 import { getToday } from '../../utils/dates';
 import { parseAmount } from '../../utils/money';
@@ -54,7 +53,7 @@ function ReceiptForm({ lease, budgets, draft }) {
     <ClaimFormScreen
       title={TITLE}
       claimForm={claimForm}
-      submitLabel={duplicateWarning ? 'Submit anyway' : undefined}
+      duplicateWarning={duplicateWarning}
       onSubmit={submitClaim}
     >
       <PhotoField
@@ -63,15 +62,7 @@ function ReceiptForm({ lease, budgets, draft }) {
         hint="Lay it flat, with the total and the date in view."
         getDraft={claimForm.getDraft}
       />
-      <ReceiptReaderStatus outcome={readerOutcome} />
-      {duplicateWarning && (
-        <Banner
-          tone="primary"
-          icon="copy-outline"
-          title="Possible duplicate"
-          message={duplicateWarning}
-        />
-      )}
+      {readerOutcome && <ReceiptReaderStatus outcome={readerOutcome} />}
       <AmountField
         control={control}
         name="amount"

@@ -7,14 +7,17 @@ import { getAdapters } from '../../adapters/registry';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import FieldError from '../../components/FieldError';
+import IconButton from '../../components/IconButton';
 import IconDisc from '../../components/IconDisc';
 import Pill from '../../components/Pill';
 import Text from '../../components/Text';
 import { keepClaimDraftDuring } from '../../services/claimDraft';
 import { getErrorMessage } from '../../services/errorMessages';
-import { colors, spacing } from '../../styles/theme';
+import { colors, radii, spacing } from '../../styles/theme';
 import { createPhoto } from './claimForms';
 import PhotoFrame, { PHOTO_FRAME_HEIGHT } from './PhotoFrame';
+
+const LIBRARY_LABEL = 'Choose from library';
 
 /**
  * The `photo` field of a claim form. `title` names what to photograph, and `getDraft` returns what
@@ -35,29 +38,30 @@ export default function PhotoField({ control, title, hint, getDraft }) {
     ? getErrorMessage({ code: 'photo_unavailable' })
     : fieldState.error?.message;
 
-  const renderSources = (cameraLabel, libraryLabel) => (
-    <>
-      <Pill
-        icon="camera-outline"
-        label={cameraLabel}
-        isDisabled={picker.isPending}
-        onPress={() => picker.mutate(camera.takePhoto)}
-      />
-      <Pill
-        icon="images-outline"
-        label={libraryLabel}
-        isDisabled={picker.isPending}
-        onPress={() => picker.mutate(camera.pickPhoto)}
-      />
-    </>
-  );
+  const takePhoto = () => picker.mutate(camera.takePhoto);
+  const pickPhoto = () => picker.mutate(camera.pickPhoto);
+  const isDisabled = picker.isPending;
 
   return (
     <>
       <View>
         {field.value ? (
           <PhotoFrame uri={field.value.uri} title={title}>
-            {renderSources('Retake', 'Library')}
+            <Pill
+              icon="camera-outline"
+              label="Retake"
+              isDisabled={isDisabled}
+              onPress={takePhoto}
+            />
+            <IconButton
+              icon="images-outline"
+              label={LIBRARY_LABEL}
+              size={18}
+              color="primary"
+              isDisabled={isDisabled}
+              onPress={pickPhoto}
+              style={styles.libraryButton}
+            />
           </PhotoFrame>
         ) : (
           <Card style={[styles.prompt, Boolean(errorMessage) && styles.invalid]}>
@@ -72,7 +76,20 @@ export default function PhotoField({ control, title, hint, getDraft }) {
             <Text variant="caption" color="textSecondary" align="center">
               {hint}
             </Text>
-            <View style={styles.sources}>{renderSources('Take photo', 'Choose from library')}</View>
+            <View style={styles.sources}>
+              <Pill
+                icon="camera-outline"
+                label="Take photo"
+                isDisabled={isDisabled}
+                onPress={takePhoto}
+              />
+              <Pill
+                icon="images-outline"
+                label={LIBRARY_LABEL}
+                isDisabled={isDisabled}
+                onPress={pickPhoto}
+              />
+            </View>
           </Card>
         )}
         <FieldError message={errorMessage} />
@@ -99,6 +116,12 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     borderStyle: 'dashed',
     borderColor: colors.borderStrong,
+  },
+  libraryButton: {
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
   },
   invalid: { borderColor: colors.error },
   sources: {

@@ -7,7 +7,7 @@ import { spacing } from '../../styles/theme';
 
 export const PHOTO_FRAME_HEIGHT = 228;
 
-/** A photo that opens full screen when tapped. `children` sit over its bottom right corner. */
+/** A photo that opens full screen when tapped. `children` fill its bottom corners, right first. */
 export default function PhotoFrame({ uri, title, children }) {
   const navigation = useNavigation();
   return (
@@ -18,22 +18,22 @@ export default function PhotoFrame({ uri, title, children }) {
       >
         <Image source={{ uri }} resizeMode="contain" style={styles.photo} />
       </Touchable>
-      <View style={styles.corner}>{children}</View>
+      <View style={styles.corners}>{children}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { padding: 0, overflow: 'hidden' },
-  photo: { width: '100%', height: PHOTO_FRAME_HEIGHT },
-  corner: {
+  photo: { width: '100%', height: PHOTO_FRAME_HEIGHT - 2 * spacing.md, marginVertical: spacing.md },
+  corners: {
     position: 'absolute',
     left: spacing.sm,
     right: spacing.sm,
     bottom: spacing.xs,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
     pointerEvents: 'box-none',
   },

@@ -71,7 +71,8 @@ export default function PhotoViewerScreen({ route }) {
         <View onLayout={(event) => setFrame(event.nativeEvent.layout)} style={styles.frame}>
           <Image
             accessible
-            alt={`${title} photo`}
+            role="img"
+            aria-label={`${title} photo`}
             source={{ uri }}
             resizeMode="contain"
             // Android would otherwise decode it at the size of the frame, and a zoom would blur.

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
+import useIosAnnouncement from '../../hooks/useIosAnnouncement';
 import { getErrorMessage } from '../../services/errorMessages';
 import { spacing } from '../../styles/theme';
 
@@ -14,7 +15,7 @@ function describeOutcome({ isReading, upload, error }) {
     return { icon: 'alert-circle', color: 'error', message: getErrorMessage(error) };
   }
   if (error?.code === 'network') {
-    return { ...NOTICE, message: 'Reading needs a connection. Enter the amount and date.' };
+    return { ...NOTICE, message: "We can't read it offline. Enter the amount and date." };
   }
   if (upload?.ocr_amount && upload.ocr_date) {
     const message = 'Filled in from your receipt. Check before you submit.';
@@ -29,8 +30,8 @@ function describeOutcome({ isReading, upload, error }) {
 
 /** One line on `outcome`, the result of useReceiptReader. */
 export default function ReceiptReaderStatus({ outcome }) {
-  if (!outcome) return null;
   const { icon, color, message } = describeOutcome(outcome);
+  useIosAnnouncement(message);
   return (
     <View accessible aria-live="polite" style={styles.status}>
       {icon ? <Icon name={icon} size={18} color={color} /> : <ActivityIndicator size={18} />}

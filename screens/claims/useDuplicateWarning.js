@@ -4,8 +4,8 @@ import { formatShortDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 
 /** @param {import('../../services/api-types').components['schemas']['Duplicate']} duplicate */
-function describeDuplicate({ kind, amount, date, category_name: categoryName }) {
-  const details = `${formatMoney(amount)} on ${formatShortDate(date)} (${categoryName})`;
+function describeDuplicate({ kind, amount, date }) {
+  const details = `${formatMoney(amount)} on ${formatShortDate(date)}`;
   if (kind === 'same_image') return `You used this photo in a claim for ${details}.`;
   if (kind === 'card_transaction') return `Your lease card already paid ${details}.`;
   return `You already have a claim for ${details}.`;

@@ -7,10 +7,13 @@ import Figure from '../../components/Figure';
 import LineChart from '../../components/LineChart';
 import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import { spacing } from '../../styles/theme';
 import { formatDate } from '../../utils/dates';
 import { formatInteger, formatKilometres } from '../../utils/numbers';
 import { describeOutlook, describePace } from './kilometreOutlook';
+
+const COLUMNS_MIN_WIDTH = 375;
 
 /** The whole term against its allowance, or only the readings when earlier distance is unknown. */
 function KilometreChart({ summary, lease }) {
@@ -70,10 +73,45 @@ function DrivenFigure({ summary }) {
   return <Figure label={label} variant="title" value={formatKilometres(summary.driven_km)} />;
 }
 
+/** Three columns, or three lines where the columns would not fit. */
+function AllowanceFigures({ summary }) {
+  const isStacked = useIsNarrow(COLUMNS_MIN_WIDTH);
+  const projectedKm = summary.projected_annual_km;
+  const figures = [
+    { label: 'Allowed to date', value: formatInteger(summary.allowance_to_date_km) },
+    { label: 'Allowed a year', value: formatInteger(summary.annual_km_allowance) },
+    {
+      label: 'Projected a year',
+      value: projectedKm === null ? 'Not yet' : formatInteger(projectedKm),
+      color: projectedKm === null ? 'textSecondary' : 'text',
+      align: 'right',
+    },
+  ];
+
+  if (!isStacked) {
+    return (
+      <SplitRow>
+        {figures.map((figure) => (
+          <Figure key={figure.label} {...figure} />
+        ))}
+      </SplitRow>
+    );
+  }
+  return figures.map(({ label, value, color }) => (
+    <SplitRow key={label} accessible>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="button" color={color}>
+        {value}
+      </Text>
+    </SplitRow>
+  ));
+}
+
 /** The kilometre figures of `lease`, their chart and the sentence on where they lead. */
 export default function KilometreSummary({ summary, lease }) {
-  const projectedKm = summary.projected_annual_km;
-  const hasPace = projectedKm !== null && summary.pace_difference_km !== null;
+  const hasPace = summary.projected_annual_km !== null && summary.pace_difference_km !== null;
   return (
     <>
       <Card isAccent style={styles.card}>
@@ -83,25 +121,7 @@ export default function KilometreSummary({ summary, lease }) {
         </SplitRow>
         <KilometreChart summary={summary} lease={lease} />
         <Divider style={styles.divider} />
-        <SplitRow style={styles.figures}>
-          <Figure
-            label="Allowed to date"
-            value={formatInteger(summary.allowance_to_date_km)}
-            style={styles.figure}
-          />
-          <Figure
-            label="Allowed a year"
-            value={formatInteger(summary.annual_km_allowance)}
-            style={styles.figure}
-          />
-          <Figure
-            label="Projected a year"
-            align="right"
-            color={projectedKm === null ? 'textSecondary' : 'text'}
-            value={projectedKm === null ? 'Not yet' : formatInteger(projectedKm)}
-            style={styles.figure}
-          />
-        </SplitRow>
+        <AllowanceFigures summary={summary} />
       </Card>
       <Text variant="label" color="textSecondary">
         {describeOutlook(summary, lease)}
@@ -113,6 +133,4 @@ export default function KilometreSummary({ summary, lease }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   divider: { marginVertical: spacing.sm },
-  figures: { alignItems: 'flex-end' },
-  figure: { flexGrow: 1, flexBasis: 72 },
 });

@@ -9,6 +9,7 @@ import ErrorBanner from '../../components/ErrorBanner';
 import FieldError from '../../components/FieldError';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import { spacing } from '../../styles/theme';
 import { getToday } from '../../utils/dates';
 import { formatInteger, formatKilometres, parseKilometres } from '../../utils/numbers';
@@ -18,6 +19,8 @@ import {
   validateKilometres,
   validateReadingDate,
 } from './readingRules';
+
+const SIDE_BY_SIDE_MIN_WIDTH = 360;
 
 function describeExpectedValue({ previous, replaced, next }) {
   const earlierReading = replaced ?? previous;
@@ -34,6 +37,8 @@ export default function ReadingForm({ form, lease, readings, mutation, onSave })
   const { errors } = useFormState({ control });
   const { kilometres, date } = useWatch({ control });
   const [confirmation, setConfirmation] = useState(null);
+  const isStacked = useIsNarrow(SIDE_BY_SIDE_MIN_WIDTH);
+  const fieldStyle = !isStacked && styles.halfWidth;
   const neighbours = findNeighbours(date, readings);
 
   function checkReading(values) {
@@ -52,7 +57,7 @@ export default function ReadingForm({ form, lease, readings, mutation, onSave })
   return (
     <>
       <View>
-        <View style={styles.fields}>
+        <View style={[styles.fields, !isStacked && styles.sideBySide]}>
           <TextField
             control={control}
             name="kilometres"
@@ -62,7 +67,7 @@ export default function ReadingForm({ form, lease, readings, mutation, onSave })
             maxLength={9}
             hasErrorMessage={false}
             rules={{ validate: (text, values) => validateKilometres(text, values.date, readings) }}
-            style={styles.field}
+            style={fieldStyle}
           />
           <DateField
             control={control}
@@ -75,7 +80,7 @@ export default function ReadingForm({ form, lease, readings, mutation, onSave })
               validate: (value) => validateReadingDate(value, lease.start_date, readings),
               deps: 'kilometres',
             }}
-            style={styles.field}
+            style={fieldStyle}
           />
         </View>
         <FieldError message={errors.date?.message ?? errors.kilometres?.message} />
@@ -106,6 +111,7 @@ export default function ReadingForm({ form, lease, readings, mutation, onSave })
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  field: { flexGrow: 1, flexBasis: 136 },
+  fields: { gap: spacing.sm },
+  sideBySide: { flexDirection: 'row' },
+  halfWidth: { flex: 1 },
 });

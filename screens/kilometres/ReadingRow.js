@@ -9,6 +9,7 @@ import ListRow from '../../components/ListRow';
 import QueueChip from '../../components/QueueChip';
 import QueueRefusal from '../../components/QueueRefusal';
 import { showSuccessToast } from '../../components/Toasts';
+import { getErrorMessage } from '../../services/errorMessages';
 import { useDeleteReadingMutation } from '../../services/readings.service';
 import { spacing } from '../../styles/theme';
 import { formatDate } from '../../utils/dates';
@@ -65,7 +66,15 @@ export default function ReadingRow({ reading }) {
   const date = formatDate(reading.date);
 
   function editReading() {
-    navigation.navigate('Reading', { title: 'Edit reading', reading: values, isSent: !queueItem });
+    const hint = queueItem
+      ? getErrorMessage({ code: queueItem.refusalCode })
+      : `You entered ${formatKilometres(reading.reading_km)} on ${date}.`;
+    navigation.navigate('Reading', {
+      title: 'Edit reading',
+      hint,
+      reading: values,
+      isSent: !queueItem,
+    });
   }
 
   return (

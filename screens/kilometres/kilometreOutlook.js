@@ -1,4 +1,4 @@
-import { formatMonthYear } from '../../utils/dates';
+import { formatMonthYear, getToday } from '../../utils/dates';
 import { formatKilometres } from '../../utils/numbers';
 
 /** @typedef {import('../../services/api-types').components['schemas']} Schemas */
@@ -13,7 +13,9 @@ export function describeOutlook(summary, lease) {
   if (lease.is_closed) return `This lease has ended. Its allowance was ${termAllowance}.`;
   if (summary.driven_km === null) return "Add your first reading to see how you're tracking.";
   if (summary.projected_annual_km === null) {
-    return 'Add a reading on a later day to see your pace and where it leads.';
+    return summary.baseline_date < getToday()
+      ? "Add today's reading to see your pace."
+      : 'Add a reading on a later day to see your pace.';
   }
 
   const differenceKm = summary.projected_term_difference_km;
