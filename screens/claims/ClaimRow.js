@@ -5,23 +5,28 @@ import ListRow from '../../components/ListRow';
 import QueueChip from '../../components/QueueChip';
 import QueueRefusal from '../../components/QueueRefusal';
 import { getCategoryIcon } from '../../constants/categoryIcons';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import { formatShortDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { formatKilometres } from '../../utils/numbers';
 import { openFormForQueueItem } from './claimForms';
 import { CLAIM_STATES } from './claimStates';
 
+const ICON_MIN_WIDTH = 350;
+
 /** A row for `claim`. One that is not sent yet has its `queueItem`, and only the preview's fields. */
 export default function ClaimRow({ claim }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow(ICON_MIN_WIDTH);
   const { queueItem } = claim;
   const isHomeCharging = claim.kind === 'home_charging';
+  const icon = isHomeCharging ? 'home-outline' : getCategoryIcon(claim.category_name);
   const date = formatShortDate(claim.receipt_date);
 
   return (
     <>
       <ListRow
-        icon={isHomeCharging ? 'home-outline' : getCategoryIcon(claim.category_name)}
+        icon={isNarrow ? undefined : icon}
         title={isHomeCharging ? 'Home charging' : claim.category_name}
         subtitle={isHomeCharging ? `${date} · ${formatKilometres(claim.distance_km)}` : date}
         value={claim.amount && formatMoney(claim.amount)}

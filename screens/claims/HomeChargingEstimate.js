@@ -42,7 +42,7 @@ export default function HomeChargingEstimate({ query, distanceKm }) {
       {query.data.segments.map((segment) => (
         <SplitRow key={segment.start_date}>
           <Text variant="caption" color="textSecondary">
-            {formatShortDate(segment.start_date)} to {formatShortDate(segment.end_date)}
+            From {formatShortDate(segment.start_date)}
           </Text>
           <Text variant="caption">
             {formatKilometres(segment.distance_km)} at {segment.cents_per_km}c

@@ -20,6 +20,7 @@ function HomeChargingForm({ lease, budgets, homeCharging }) {
   const claimForm = useClaimForm({
     kind: 'home_charging',
     leaseId: lease.id,
+    validationMode: 'onChange',
     defaultValues: {
       startReadingId: homeCharging.suggested_start_reading_id ?? '',
       endReadingId: homeCharging.suggested_end_reading_id ?? '',
@@ -96,7 +97,7 @@ function HomeChargingForm({ lease, budgets, homeCharging }) {
       <PhotoField
         control={control}
         title="Odometer"
-        hint="A photo of the dashboard shows your provider the distance."
+        hint="Your provider checks it against your reading."
         getDraft={claimForm.getDraft}
       />
       <CategoryField control={control} budgets={budgets} />

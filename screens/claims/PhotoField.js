@@ -71,7 +71,7 @@ export default function PhotoField({ control, title, hint, getDraft }) {
               <IconDisc icon="scan-outline" size={56} />
             )}
             <Text variant="bodyStrong" align="center">
-              Add your {title.toLowerCase()}
+              Photograph your {title.toLowerCase()}
             </Text>
             <Text variant="caption" color="textSecondary" align="center">
               {hint}

@@ -55,7 +55,7 @@ export default function ReadingField({ control, name, rules, label, readings }) 
                 subtitle={formatDate(reading.date)}
                 trailing={
                   <Icon
-                    name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
                     size={24}
                     color={isSelected ? 'primary' : 'textSecondary'}
                   />

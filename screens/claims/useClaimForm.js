@@ -13,7 +13,12 @@ import { createPhoto } from './claimForms';
  * What the receipt and home charging forms share: the values, which the route's `draft` (a
  * ClaimDraft) overrides, the question before leaving, and saving to the queue.
  */
-export default function useClaimForm({ kind, leaseId, defaultValues }) {
+export default function useClaimForm({
+  kind,
+  leaseId,
+  defaultValues,
+  validationMode = 'onSubmit',
+}) {
   const navigation = useNavigation();
   const route = useRoute();
   const draft = route.params?.draft;
@@ -28,7 +33,7 @@ export default function useClaimForm({ kind, leaseId, defaultValues }) {
     ...draft?.values,
     ...(draft?.newPhotoUri && { photo: createPhoto(draft.newPhotoUri) }),
   }));
-  const form = useForm({ defaultValues: initialValues });
+  const form = useForm({ defaultValues: initialValues, mode: validationMode });
   const guard = useUnsavedChangesGuard(form.formState.isDirty || Boolean(draft?.newPhotoUri));
 
   function closeForm() {

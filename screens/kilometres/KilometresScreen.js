@@ -3,11 +3,12 @@ import LeaseSwitcher from '../../components/LeaseSwitcher';
 import QueryState from '../../components/QueryState';
 import QueueBanner from '../../components/QueueBanner';
 import Screen from '../../components/Screen';
-import { SkeletonCard, SkeletonRows } from '../../components/Skeleton';
+import { SkeletonBlock, SkeletonCard } from '../../components/Skeleton';
 import { useIsFeatureOffered, useLeaseQuery } from '../../services/lease.service';
 import { useQueuedReadings } from '../../services/queue.service';
 import { useReadingsQuery } from '../../services/readings.service';
 import { useIsOnline } from '../../stores/network.store';
+import { radii } from '../../styles/theme';
 import { getToday } from '../../utils/dates';
 import { createQueueSections } from '../../utils/queueSections';
 import KilometreSummary from './KilometreSummary';
@@ -19,7 +20,9 @@ import { mergeReadings } from './readingRules';
 const SKELETON = (
   <>
     <SkeletonCard isAccent height={316} />
-    <SkeletonRows rowCount={3} />
+    <SkeletonBlock height={58} radius={radii.control} />
+    <SkeletonBlock height={52} radius={radii.control} />
+    <SkeletonCard height={132} />
   </>
 );
 

@@ -168,18 +168,33 @@ describe('with two leases', () => {
     await chooseOption(vehicle);
   }
 
-  test('each item shows under its own lease, and is sent to it', async () => {
+  /** The default lease has the rego EXA482, and the other is a Kia Carnival. */
+  async function createDriverWithTwoLeases() {
     const driver = await backend.createDriver();
     const { driver_ref, email } = driver.leaseRow;
-    await backend.loadLease(driver.provider, {
-      lease: {
-        driver_ref,
-        email,
-        vehicle: 'Kia Carnival',
-        rego: 'OLD001',
-        start_date: getRelativeDate(-20, 'month'),
-      },
+    const car = {
+      vehicle: 'Kia Carnival',
+      rego: 'OLD001',
+      start_date: getRelativeDate(-20, 'month'),
+    };
+    await backend.loadLease(driver.provider, { lease: { driver_ref, email, ...car } });
+    return driver;
+  }
+
+  test("a refusal is pointed out from the other lease's list", async () => {
+    const { driver, phone } = await launchWithQueuedClaim({
+      driver: await createDriverWithTwoLeases(),
     });
+    await phone.photoFiles.deleteAll(driver.session.driver_id);
+    await setOnline(phone, true);
+
+    await switchLease('Kia Carnival');
+
+    expect(await screen.findByText(/^A claim for EXA482 needs attention/)).toBeOnTheScreen();
+  });
+
+  test('each item shows under its own lease, and is sent to it', async () => {
+    const driver = await createDriverWithTwoLeases();
     const [firstLease, secondLease] = (await driver.api.get('/leases')).items;
     const { phone } = await launchOnClaims({ driver });
     phone.network.failRequests(/^\/media/);
