@@ -59,7 +59,7 @@ func (l *loader) addClaim(ctx context.Context, account *account, plan claimPlan)
 
 func (l *loader) submitReceipt(ctx context.Context, account *account, plan claimPlan) (claim.Detail, error) {
 	date, total := l.today.AddDays(-plan.daysAgo), decimal.RequireFromString(cmp.Or(plan.printedAmount, plan.amount))
-	conditions := receipttest.Conditions{IsOnTable: true, Shadow: 0.12, Height: 900}
+	conditions := receipttest.Conditions{Shadow: 0.12}
 	photo, err := receipttest.NewDocument(plan.merchant, plan.item, total, date.StartOfDay(time.UTC)).Photograph(conditions)
 	if err != nil {
 		return claim.Detail{}, err
