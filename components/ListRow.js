@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import useIsNarrow from '../hooks/useIsNarrow';
 import { spacing } from '../styles/theme';
 import Icon from './Icon';
 import IconDisc from './IconDisc';
 import Text from './Text';
 import Touchable from './Touchable';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 260;
 
 /**
  * A row for RowGroup or CardList. `value` is text at the right edge, with `trailing` beneath it.
@@ -22,7 +25,14 @@ export default function ListRow({
   ...containerProps
 }) {
   const Container = onPress ? Touchable : View;
-  const hasTrailingContent = Boolean(value || trailing);
+  // With large text, a value beside the labels would leave them too little room to keep words whole.
+  const isStacked = useIsNarrow(MIN_SIDE_BY_SIDE_WIDTH) && Boolean(value);
+  const trailingContent = Boolean(value || trailing) && (
+    <View style={isStacked ? styles.stackedTrailing : styles.trailing}>
+      {Boolean(value) && <Text variant="bodyStrong">{value}</Text>}
+      {trailing}
+    </View>
+  );
   return (
     <Container onPress={onPress} style={styles.row} {...containerProps}>
       {icon && <IconDisc icon={icon} tone={tone} />}
@@ -35,14 +45,10 @@ export default function ListRow({
             {subtitle}
           </Text>
         )}
+        {isStacked && trailingContent}
       </View>
-      {hasTrailingContent && (
-        <View style={styles.trailing}>
-          {Boolean(value) && <Text variant="bodyStrong">{value}</Text>}
-          {trailing}
-        </View>
-      )}
-      {onPress && !hasTrailingContent && (
+      {!isStacked && trailingContent}
+      {onPress && !trailingContent && (
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       )}
     </Container>
@@ -58,5 +64,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   labels: { flex: 1 },
+  stackedTrailing: { alignItems: 'flex-start', gap: spacing.xs, marginTop: spacing.xs },
   trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: spacing.xs },
 });

@@ -8,5 +8,7 @@ if (!findChromium()) exitWithAdvice('Chromium was not found. Install it, or set 
 
 // The dev server says what to do when PostgreSQL is down or the role cannot create databases.
 buildDevServer();
-const server = await startTemporaryServer().catch((error) => exitWithAdvice(error.message.trim()));
+const server = await startTemporaryServer().catch((error) =>
+  exitWithAdvice(error.message.split('\n')[0]),
+);
 await server.stop();
