@@ -19,11 +19,12 @@ async function createConsoleUser(context, backend) {
   const openPath = (path) => page.goto(`${backend.url}/console${path}`);
 
   /** Runs `action`, and waits until the page that it leads to has loaded. */
-  async function navigate(action) {
+  async function runAndWaitForPage(action) {
     await Promise.all([page.waitForEvent('load'), action()]);
   }
 
-  const submitForm = (buttonName, scope) => navigate(() => findButton(buttonName, scope).click());
+  const submitForm = (buttonName, scope) =>
+    runAndWaitForPage(() => findButton(buttonName, scope).click());
 
   async function fillFields(valuesByLabel) {
     for (const [label, value] of Object.entries(valuesByLabel)) await findField(label).fill(value);
@@ -45,7 +46,7 @@ async function createConsoleUser(context, backend) {
   /** Presses a button that asks first, and agrees in the dialog. */
   async function submitConfirmedForm(buttonName, scope) {
     await findButton(buttonName, scope).click();
-    await navigate(() => page.locator('dialog [value=confirm]').click());
+    await runAndWaitForPage(() => page.locator('dialog [value=confirm]').click());
   }
 
   /** Chooses files, given as text or buffers by their names, in the page's file input. */
@@ -73,7 +74,7 @@ async function createConsoleUser(context, backend) {
     fillFields,
     findButton,
     findField,
-    navigate,
+    runAndWaitForPage,
     openPath,
     previewImport,
     requestCode,
@@ -81,7 +82,7 @@ async function createConsoleUser(context, backend) {
     submitConfirmedForm,
     submitForm,
     findRow: (text) => page.getByRole('row').filter({ hasText: text }),
-    followLink: (name) => navigate(() => page.getByRole('link', { name }).first().click()),
+    followLink: (name) => runAndWaitForPage(() => page.getByRole('link', { name }).first().click()),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
   };
 }

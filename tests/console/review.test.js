@@ -29,7 +29,8 @@ async function openBudgetRequest() {
 }
 
 const getOpenAmount = (admin) => admin.page.locator('h2.headline').textContent();
-const pressKeyAndWait = (admin, key) => admin.navigate(() => admin.page.keyboard.press(key));
+const pressKeyAndWait = (admin, key) =>
+  admin.runAndWaitForPage(() => admin.page.keyboard.press(key));
 
 test('A approves the oldest claim and opens the next', async () => {
   const { admin, getClaim } = await openClaims(['10.00', '20.00']);
@@ -64,7 +65,7 @@ test('the state filter applies as soon as it changes', async () => {
   const { admin, claims, driver } = await openClaims(['10.00', '20.00']);
   await decideClaim(driver, claims[1], 'approved');
 
-  await admin.navigate(() => admin.findField('State').selectOption('Approved'));
+  await admin.runAndWaitForPage(() => admin.findField('State').selectOption('Approved'));
 
   assert.equal(await getOpenAmount(admin), '$20.00');
 });

@@ -32,7 +32,7 @@ func (n *populatedTenant) sendAs(sender browser, route gin.RouteInfo) apitest.Re
 	if route.Method == http.MethodGet {
 		return sender.Get(n.resolvePath(route.Path))
 	}
-	return sender.submit(n.resolvePath(route.Path), n.buildSubmission(route.Path))
+	return sender.sendSubmission(n.resolvePath(route.Path), n.buildSubmission(route.Path))
 }
 
 // dumpRows returns, from every table, the rows that name the tenant's provider, admin or any row of its path parameters.

@@ -30,5 +30,5 @@ func showAuditLog(r *request) error {
 	if err != nil {
 		return err
 	}
-	return r.render("audit", gin.H{"Entries": entries, "Lease": leaseRow})
+	return r.renderPage("audit", gin.H{"Entries": entries, "Lease": leaseRow})
 }

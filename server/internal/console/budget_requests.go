@@ -12,10 +12,15 @@ import (
 
 const budgetRequestsPath = basePath + "/budget-requests"
 
+var requestStates = []model.RequestState{model.RequestPending, model.RequestApproved, model.RequestDeclined}
+
 type requestQueue struct {
 	paging.Page[budgetrequest.ProviderRow]
 	queuePosition
 }
+
+// StateOptions lists the choices of the state filter.
+func (requestQueue) StateOptions() []option { return listStateOptions(requestStates) }
 
 type requestReview struct {
 	budgetrequest.ProviderRow
@@ -29,7 +34,7 @@ type budgetRequestsPage struct {
 }
 
 func (r *request) loadRequestQueue() (queue requestQueue, err error) {
-	state := model.RequestState(r.getStateFilter(string(model.RequestPending)))
+	state := getStateFilter(r, requestStates)
 	listRequests := r.BudgetRequests.ListQueue
 	if state != model.RequestPending {
 		listRequests = r.BudgetRequests.ListHistory
@@ -56,7 +61,7 @@ func showBudgetRequests(r *request) (err error) {
 		}
 		r.form.setDefaults(map[string]string{"next_deduction_amount": page.Review.EstimatedDeduction().String()})
 	}
-	return r.render("budget_requests", page)
+	return r.renderPage("budget_requests", page)
 }
 
 func (r *request) loadRequestReview(requestID uuid.UUID) (*requestReview, error) {
@@ -81,7 +86,7 @@ func decideBudgetRequest(r *request) error {
 	if decision.State == model.RequestApproved {
 		deduction, err := parseField(r.form, "next_deduction_amount", cell.ParseAmount)
 		if err != nil {
-			return r.refuse(err, showBudgetRequests)
+			return r.showRefusal(err, showBudgetRequests)
 		}
 		decision.NextDeductionAmount = &deduction
 	}
@@ -90,7 +95,7 @@ func decideBudgetRequest(r *request) error {
 		err = newAlreadyDecidedError("request", string(row.State))
 	}
 	if err != nil {
-		return r.refuse(err, showBudgetRequests)
+		return r.showRefusal(err, showBudgetRequests)
 	}
 	return r.redirectWithNotice(r.buildNextItemURL(budgetRequestsPath, queue.queuePosition),
 		"%s the %s budget change for %s.", formatLabel(row.State), row.CategoryName, getDriverName(row.Identity))

@@ -30,13 +30,13 @@ func showChargingRates(r *request) error {
 		rows = append(rows, chargingRateRow{rate, startedState})
 		startedState = "past"
 	}
-	return r.render("charging_rates", rows)
+	return r.renderPage("charging_rates", rows)
 }
 
 func saveChargingRate(r *request) error {
 	effectiveFrom, err := parseField(r.form, "effective_from", cell.ParseDate)
 	if err != nil {
-		return r.refuse(err, showChargingRates)
+		return r.showRefusal(err, showChargingRates)
 	}
 	// A rate is typed like an amount: a number with at most two decimal places.
 	centsPerKm, err := parseField(r.form, "cents_per_km", cell.ParseAmount)
@@ -44,7 +44,7 @@ func saveChargingRate(r *request) error {
 		err = r.Claims.SaveRate(r.ctx, r.staff.Actor(), effectiveFrom, centsPerKm.Decimal())
 	}
 	if err != nil {
-		return r.refuse(err, showChargingRates)
+		return r.showRefusal(err, showChargingRates)
 	}
 	return r.redirectWithNotice(chargingRatesPath, "Saved %s cents per km from %s.", centsPerKm, formatDate(effectiveFrom))
 }

@@ -15,6 +15,10 @@ import (
 
 const claimsPath = basePath + "/claims"
 
+var claimStates = []model.ClaimState{
+	model.ClaimSubmitted, model.ClaimApproved, model.ClaimReimbursed, model.ClaimRejected, model.ClaimWithdrawn,
+}
+
 // claimQueue is a page of the claims that the URL's filters select.
 type claimQueue struct {
 	paging.Page[claim.ProviderRow]
@@ -39,7 +43,7 @@ func (r *request) loadClaimQueue() (queue claimQueue, err error) {
 		return queue, err
 	}
 	queue.Filter = claim.Filter{
-		State:        model.ClaimState(r.getStateFilter(string(model.ClaimSubmitted))),
+		State:        getStateFilter(r, claimStates),
 		CategoryName: r.query.Get("category"),
 		LeaseIDs:     queue.Selection.LeaseIDs,
 	}
@@ -66,6 +70,9 @@ func (q claimQueue) IsHistory() bool {
 // IsFiltered reports whether anything but the state narrows the queue.
 func (q claimQueue) IsFiltered() bool { return q.Filter.CategoryName != "" || q.Filter.LeaseIDs != nil }
 
+// StateOptions lists the choices of the state filter.
+func (claimQueue) StateOptions() []option { return listStateOptions(claimStates) }
+
 // CategoryOptions lists the categories on this page. Each lease names its own, so there is no provider-wide list.
 func (q claimQueue) CategoryOptions() []option {
 	names := map[string]bool{"": true, q.Filter.CategoryName: true}
@@ -89,7 +96,7 @@ func showClaims(r *request) (err error) {
 			return err
 		}
 	}
-	return r.render("claims", page)
+	return r.renderPage("claims", page)
 }
 
 func (r *request) loadClaimReview(claimID uuid.UUID) (*claimReview, error) {
@@ -124,7 +131,7 @@ func decideClaim(r *request) error {
 		err = newAlreadyDecidedError("claim", string(row.State))
 	}
 	if err != nil {
-		return r.refuse(err, showClaims)
+		return r.showRefusal(err, showClaims)
 	}
 	return r.redirectWithNotice(r.buildNextItemURL(claimsPath, queue.queuePosition),
 		"%s %s for %s.", formatLabel(row.State), row.Amount.FormatCurrency(), getDriverName(row.Identity))

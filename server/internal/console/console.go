@@ -100,7 +100,7 @@ func (r *request) serveRoute(route route) error {
 		return apperror.New(http.StatusForbidden, "cross_origin", "%v", err)
 	}
 	if route.access != accessPublic {
-		if err := r.authenticate(); err != nil {
+		if err := r.authenticateStaff(); err != nil {
 			return err
 		}
 	}

@@ -15,8 +15,8 @@ type form struct {
 
 func newForm() *form { return &form{Values: url.Values{}, errorsByField: map[string]string{}} }
 
-// Has reports whether value is selected in the field name.
-func (f *form) Has(name, value string) bool { return slices.Contains(f.Values[name], value) }
+// IsSelected reports whether value is selected in the field name.
+func (f *form) IsSelected(name, value string) bool { return slices.Contains(f.Values[name], value) }
 
 // GetError returns the message to show beside the field name.
 func (f *form) GetError(name string) string { return f.errorsByField[name] }

@@ -99,13 +99,15 @@ func formatAge(age time.Duration) string {
 
 // formatLabel turns an identifier into words: "budget_request.approved" gives "Budget request approved".
 func formatLabel(identifier any) string {
-	return capitalize(labelReplacer.Replace(fmt.Sprint(identifier)))
+	return capitalizeFirstLetter(labelReplacer.Replace(fmt.Sprint(identifier)))
 }
 
 // formatSentence gives a lower-case phrase a capital and a full stop.
-func formatSentence(phrase string) string { return capitalize(strings.TrimSuffix(phrase, ".")) + "." }
+func formatSentence(phrase string) string {
+	return capitalizeFirstLetter(strings.TrimSuffix(phrase, ".")) + "."
+}
 
-func capitalize(text string) string {
+func capitalizeFirstLetter(text string) string {
 	if text == "" {
 		return ""
 	}

@@ -31,7 +31,7 @@ func showImports(r *request) error {
 	if feed.ListColumns(model.ImportKind(r.form.Get("kind"))) == nil {
 		r.form.Set("kind", string(model.ImportLeases))
 	}
-	return r.render("imports", gin.H{"Imports": imports, "Kinds": importKindOptions})
+	return r.renderPage("imports", gin.H{"Imports": imports, "Kinds": importKindOptions})
 }
 
 func sendImportTemplate(r *request) error {
@@ -56,9 +56,9 @@ func previewImport(r *request) error {
 		return err
 	})
 	if err != nil {
-		return r.refuse(err, showImports)
+		return r.showRefusal(err, showImports)
 	}
-	return r.redirect(buildImportPath(importID))
+	return r.redirectTo(buildImportPath(importID))
 }
 
 func showImport(r *request) error {
@@ -66,19 +66,19 @@ func showImport(r *request) error {
 	if err != nil {
 		return err
 	}
-	return r.render("import", gin.H{"Import": &record, "Columns": feed.ListColumns(record.Kind)})
+	return r.renderPage("import", gin.H{"Import": &record, "Columns": feed.ListColumns(record.Kind)})
 }
 
 func confirmImport(r *request) error {
 	if err := r.Feed.ConfirmImport(r.ctx, r.provider, r.staff.Actor(), r.getID("import")); err != nil {
-		return r.refuse(err, showImport)
+		return r.showRefusal(err, showImport)
 	}
-	return r.redirect(buildImportPath(r.getID("import")))
+	return r.redirectTo(buildImportPath(r.getID("import")))
 }
 
 func discardImport(r *request) error {
 	if err := r.Feed.DiscardImport(r.ctx, r.provider.ID, r.getID("import")); err != nil {
-		return r.refuse(err, showImport)
+		return r.showRefusal(err, showImport)
 	}
 	return r.redirectWithNotice(importsPath, "Import discarded. Nothing was changed.")
 }

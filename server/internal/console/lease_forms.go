@@ -9,13 +9,13 @@ import (
 
 func showNewLease(r *request) error {
 	r.form.setDefaults(map[string]string{"pay_frequency": "fortnightly", "is_electric": "no"})
-	return r.render("lease_form", gin.H{})
+	return r.renderPage("lease_form", gin.H{})
 }
 
 func createLease(r *request) error {
 	leaseID, err := r.Feed.CreateLease(r.ctx, r.provider, r.staff.Actor(), r.getFeedForm().Values)
 	if err != nil {
-		return r.refuse(err, showNewLease)
+		return r.showRefusal(err, showNewLease)
 	}
 	return r.redirectWithNotice(buildLeasePath(leaseID), "Lease added. The driver can sign in now.")
 }
@@ -30,7 +30,7 @@ func showEditLease(r *request) error {
 
 func updateLease(r *request) error {
 	if err := r.Feed.UpdateLease(r.ctx, r.provider, r.staff.Actor(), r.getID("lease"), r.getFeedForm()); err != nil {
-		return r.refuse(err, showEditLease)
+		return r.showRefusal(err, showEditLease)
 	}
 	return r.redirectWithNotice(buildLeasePath(r.getID("lease")), "Lease saved.")
 }
@@ -45,7 +45,7 @@ func showEditBalance(r *request) error {
 
 func setBalance(r *request) error {
 	if err := r.Feed.SetBalance(r.ctx, r.provider, r.staff.Actor(), r.getID("lease"), r.getFeedForm()); err != nil {
-		return r.refuse(err, showEditBalance)
+		return r.showRefusal(err, showEditBalance)
 	}
 	return r.redirectWithNotice(buildLeasePath(r.getID("lease")), "Balance saved.")
 }
@@ -60,7 +60,7 @@ func showNewBudget(r *request) error {
 
 func createBudget(r *request) error {
 	if err := r.Feed.CreateBudget(r.ctx, r.provider, r.staff.Actor(), r.getID("lease"), r.getFeedForm().Values); err != nil {
-		return r.refuse(err, showNewBudget)
+		return r.showRefusal(err, showNewBudget)
 	}
 	return r.redirectWithNotice(buildLeasePath(r.getID("lease")), "Budget added.")
 }
@@ -75,7 +75,7 @@ func showEditBudget(r *request) error {
 
 func updateBudget(r *request) error {
 	if err := r.Feed.UpdateBudget(r.ctx, r.provider, r.staff.Actor(), r.getID("lease"), r.getID("category"), r.getFeedForm()); err != nil {
-		return r.refuse(err, showEditBudget)
+		return r.showRefusal(err, showEditBudget)
 	}
 	return r.redirectWithNotice(buildLeasePath(r.getID("lease")), "Budget saved.")
 }
@@ -88,7 +88,7 @@ func (r *request) renderLeaseForm(pageName string, stored feed.Form) error {
 	}
 	stored.Values["version"] = stored.Version
 	r.form.setDefaults(stored.Values)
-	return r.render(pageName, gin.H{"Lease": row, "IsEditing": stored.Version != ""})
+	return r.renderPage(pageName, gin.H{"Lease": row, "IsEditing": stored.Version != ""})
 }
 
 // getFeedForm returns the submitted fields, which are named after the feed's columns.

@@ -32,7 +32,7 @@ func showLeases(r *request) error {
 	if err != nil {
 		return err
 	}
-	return r.render("leases", gin.H{"Leases": leases, "Balances": balances})
+	return r.renderPage("leases", gin.H{"Leases": leases, "Balances": balances})
 }
 
 // leasePage holds the figures that the driver sees in the app.
@@ -66,7 +66,7 @@ func showLease(r *request) error {
 	if page.Odometer, err = r.Odometer.List(r.ctx, scope, paging.Request{Limit: overviewReadingCount}); err != nil {
 		return err
 	}
-	return r.render("lease", page)
+	return r.renderPage("lease", page)
 }
 
 func showLeaseTransactions(r *request) error {
@@ -78,7 +78,7 @@ func showLeaseTransactions(r *request) error {
 	if err != nil {
 		return err
 	}
-	return r.render("lease_transactions", gin.H{"Lease": row, "Transactions": transactions})
+	return r.renderPage("lease_transactions", gin.H{"Lease": row, "Transactions": transactions})
 }
 
 func showLeaseReadings(r *request) error {
@@ -90,7 +90,7 @@ func showLeaseReadings(r *request) error {
 	if err != nil {
 		return err
 	}
-	return r.render("lease_readings", gin.H{"Lease": row, "Readings": readings})
+	return r.renderPage("lease_readings", gin.H{"Lease": row, "Readings": readings})
 }
 
 // findLease returns the provider's lease that the path names.

@@ -24,7 +24,7 @@ func showOdometerReport(r *request) error {
 	if err != nil {
 		return err
 	}
-	return r.render("odometer_report", gin.H{"Report": report, "Date": fbtDate, "Years": yearOptions})
+	return r.renderPage("odometer_report", gin.H{"Report": report, "Date": fbtDate, "Years": yearOptions})
 }
 
 // exportOdometerReport reads every page before it replies, so that a failure cannot leave a short file.

@@ -44,7 +44,7 @@ func showReimbursements(r *request) error {
 		return err
 	}
 	r.form.setDefaults(map[string]string{"paid_on": r.getToday().String()})
-	return r.render("reimbursements", gin.H{"Rows": compareWithBalances(claims.Items, balances), "NextCursor": claims.NextCursor})
+	return r.renderPage("reimbursements", gin.H{"Rows": compareWithBalances(claims.Items, balances), "NextCursor": claims.NextCursor})
 }
 
 // compareWithBalances flags each claim that its lease's balance cannot cover once the earlier unflagged ones are paid.
@@ -66,18 +66,18 @@ func compareWithBalances(claims []claim.ProviderRow, balances map[uuid.UUID]bala
 func reimburseClaims(r *request) error {
 	claimIDs, err := r.getSelectedClaimIDs()
 	if err != nil {
-		return r.refuse(err, showReimbursements)
+		return r.showRefusal(err, showReimbursements)
 	}
 	paidOn, err := parseField(r.form, "paid_on", cell.ParseDate)
 	if err != nil {
-		return r.refuse(err, showReimbursements)
+		return r.showRefusal(err, showReimbursements)
 	}
 	reimbursed, err := r.Claims.ReimburseAll(r.ctx, r.provider, r.staff.Actor(), claimIDs, &paidOn)
 	if err == nil && len(reimbursed) == 0 {
 		err = newAlreadyReimbursedError(claimIDs)
 	}
 	if err != nil {
-		return r.refuse(err, showReimbursements)
+		return r.showRefusal(err, showReimbursements)
 	}
 
 	var total money.Amount
@@ -95,7 +95,7 @@ func reimburseClaims(r *request) error {
 func exportReimbursements(r *request) error {
 	claimIDs, err := r.getSelectedClaimIDs()
 	if err != nil {
-		return r.refuse(err, showReimbursements)
+		return r.showRefusal(err, showReimbursements)
 	}
 	filter := claim.Filter{State: model.ClaimApproved, IDs: claimIDs}
 	claims, err := r.Claims.ListQueue(r.ctx, r.provider.ID, filter, paging.Request{Limit: paging.MaxLimit})
@@ -103,7 +103,7 @@ func exportReimbursements(r *request) error {
 		err = newAlreadyReimbursedError(claimIDs)
 	}
 	if err != nil {
-		return r.refuse(err, showReimbursements)
+		return r.showRefusal(err, showReimbursements)
 	}
 	rows := [][]string{reimbursementColumns}
 	for _, row := range claims.Items {

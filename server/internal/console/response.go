@@ -26,8 +26,8 @@ type notice struct {
 	ReloadPath string
 }
 
-// render replies with the page pageName, or with nothing if its template fails.
-func (r *request) render(pageName string, data any) error {
+// renderPage replies with the page pageName, or with nothing if its template fails.
+func (r *request) renderPage(pageName string, data any) error {
 	pageView, err := r.newView(data)
 	if err != nil {
 		return err
@@ -44,7 +44,7 @@ func (r *request) writePage(pageName string, pageView view) error {
 	return nil
 }
 
-func (r *request) redirect(location string) error {
+func (r *request) redirectTo(location string) error {
 	r.gin.Redirect(http.StatusSeeOther, location)
 	return nil
 }
@@ -52,7 +52,7 @@ func (r *request) redirect(location string) error {
 // redirectWithNotice redirects to a page that shows the formatted text once, as a success.
 func (r *request) redirectWithNotice(location, format string, args ...any) error {
 	r.setCookie(noticeCookieName, url.QueryEscape(fmt.Sprintf(format, args...)), noticeLifetime)
-	return r.redirect(location)
+	return r.redirectTo(location)
 }
 
 // takeNotice returns this request's notice, or else the one that the previous request left.
@@ -65,15 +65,15 @@ func (r *request) takeNotice() *notice {
 	return cmp.Or(r.notice, &notice{Tone: "success", Text: text})
 }
 
-// refuse shows a form again with what was typed and the reason for err. It returns an error that the form cannot fix.
-func (r *request) refuse(err error, showForm handler) error {
+// showRefusal shows a form again with what was typed and the reason for err. It returns an error that the form cannot fix.
+func (r *request) showRefusal(err error, showForm handler) error {
 	appError, ok := apperror.From(err)
 	if !ok || appError.Code == "not_found" {
 		return err
 	}
 	r.status = appError.Status
 	for field, message := range appError.FieldErrors {
-		if r.form.Values.Has(field) {
+		if r.form.Has(field) {
 			r.form.errorsByField[field] = describeFieldError(appError.Code, field, message)
 		}
 	}

@@ -1,7 +1,6 @@
 package console
 
 import (
-	"cmp"
 	"slices"
 	"strings"
 
@@ -63,10 +62,19 @@ func (r *request) buildNextItemURL(queuePath string, position queuePosition) str
 	return buildURL(queuePath+"/"+position.NextID.String(), r.query.Values)
 }
 
-// getStateFilter returns the query parameter "state", which it sets to defaultState if it is missing.
-func (r *request) getStateFilter(defaultState string) string {
-	r.query.Set("state", cmp.Or(r.query.Get("state"), defaultState))
-	return r.query.Get("state")
+// getStateFilter returns the query parameter "state", which it sets to the first of states unless it is one of them.
+func getStateFilter[State ~string](r *request, states []State) State {
+	if !slices.Contains(states, State(r.query.Get("state"))) {
+		r.query.Set("state", string(states[0]))
+	}
+	return State(r.query.Get("state"))
+}
+
+func listStateOptions[State ~string](states []State) (options []option) {
+	for _, state := range states {
+		options = append(options, option{Value: string(state), Label: formatLabel(state)})
+	}
+	return options
 }
 
 // getReason undoes the CRLF line ends of a submitted textarea, so that the length is what the browser counted.

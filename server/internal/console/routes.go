@@ -27,86 +27,86 @@ type route struct {
 }
 
 var routes = []route{
-	get("/sign-in", accessPublic, showSignIn),
-	post("/sign-in", accessPublic, sendSignInCode),
-	post("/sign-in/code", accessPublic, verifySignInCode),
-	post("/sign-out", accessStaff, signOut),
-	get("", accessStaff, redirectToClaims),
+	defineGet("/sign-in", accessPublic, showSignIn),
+	definePost("/sign-in", accessPublic, sendSignInCode),
+	definePost("/sign-in/code", accessPublic, verifySignInCode),
+	definePost("/sign-out", accessStaff, signOut),
+	defineGet("", accessStaff, redirectToClaims),
 
-	get("/claims", accessStaff, showClaims),
-	get("/claims/:claim", accessStaff, showClaims),
-	get("/claims/:claim/image", accessStaff, sendClaimImage),
-	post("/claims/:claim/decision", accessStaff, decideClaim),
+	defineGet("/claims", accessStaff, showClaims),
+	defineGet("/claims/:claim", accessStaff, showClaims),
+	defineGet("/claims/:claim/image", accessStaff, sendClaimImage),
+	definePost("/claims/:claim/decision", accessStaff, decideClaim),
 
-	get("/budget-requests", accessStaff, showBudgetRequests),
-	get("/budget-requests/:request", accessStaff, showBudgetRequests),
-	post("/budget-requests/:request/decision", accessStaff, decideBudgetRequest),
+	defineGet("/budget-requests", accessStaff, showBudgetRequests),
+	defineGet("/budget-requests/:request", accessStaff, showBudgetRequests),
+	definePost("/budget-requests/:request/decision", accessStaff, decideBudgetRequest),
 
-	get("/reimbursements", accessStaff, showReimbursements),
-	post("/reimbursements", accessStaff, reimburseClaims),
-	post("/reimbursements/export", accessStaff, exportReimbursements),
+	defineGet("/reimbursements", accessStaff, showReimbursements),
+	definePost("/reimbursements", accessStaff, reimburseClaims),
+	definePost("/reimbursements/export", accessStaff, exportReimbursements),
 
-	get("/leases", accessStaff, showLeases),
-	get("/leases/odometer", accessStaff, showOdometerReport),
-	get("/leases/odometer/export", accessStaff, exportOdometerReport),
-	get("/leases/new", accessStaff, showNewLease),
-	post("/leases/new", accessStaff, createLease),
-	get("/leases/:lease", accessStaff, showLease),
-	get("/leases/:lease/transactions", accessStaff, showLeaseTransactions),
-	get("/leases/:lease/readings", accessStaff, showLeaseReadings),
-	get("/leases/:lease/edit", accessStaff, showEditLease),
-	post("/leases/:lease/edit", accessStaff, updateLease),
-	get("/leases/:lease/balance", accessStaff, showEditBalance),
-	post("/leases/:lease/balance", accessStaff, setBalance),
-	get("/leases/:lease/budgets/new", accessStaff, showNewBudget),
-	post("/leases/:lease/budgets/new", accessStaff, createBudget),
-	get("/leases/:lease/budgets/:category", accessStaff, showEditBudget),
-	post("/leases/:lease/budgets/:category", accessStaff, updateBudget),
+	defineGet("/leases", accessStaff, showLeases),
+	defineGet("/leases/odometer", accessStaff, showOdometerReport),
+	defineGet("/leases/odometer/export", accessStaff, exportOdometerReport),
+	defineGet("/leases/new", accessStaff, showNewLease),
+	definePost("/leases/new", accessStaff, createLease),
+	defineGet("/leases/:lease", accessStaff, showLease),
+	defineGet("/leases/:lease/transactions", accessStaff, showLeaseTransactions),
+	defineGet("/leases/:lease/readings", accessStaff, showLeaseReadings),
+	defineGet("/leases/:lease/edit", accessStaff, showEditLease),
+	definePost("/leases/:lease/edit", accessStaff, updateLease),
+	defineGet("/leases/:lease/balance", accessStaff, showEditBalance),
+	definePost("/leases/:lease/balance", accessStaff, setBalance),
+	defineGet("/leases/:lease/budgets/new", accessStaff, showNewBudget),
+	definePost("/leases/:lease/budgets/new", accessStaff, createBudget),
+	defineGet("/leases/:lease/budgets/:category", accessStaff, showEditBudget),
+	definePost("/leases/:lease/budgets/:category", accessStaff, updateBudget),
 
-	get("/statements", accessStaff, showStatements),
-	postFiles("/statements", maxStatementBatchBytes, uploadStatementBatch),
-	get("/statements/new", accessStaff, showNewStatement),
-	postFiles("/statements/new", statement.MaxPDFBytes+maxFormBytes, uploadStatement),
-	get("/statements/:statement/pdf", accessStaff, sendStatementPDF),
-	post("/statements/:statement/remove", accessStaff, removeStatement),
+	defineGet("/statements", accessStaff, showStatements),
+	defineUpload("/statements", maxStatementBatchBytes, uploadStatementBatch),
+	defineGet("/statements/new", accessStaff, showNewStatement),
+	defineUpload("/statements/new", statement.MaxPDFBytes+maxFormBytes, uploadStatement),
+	defineGet("/statements/:statement/pdf", accessStaff, sendStatementPDF),
+	definePost("/statements/:statement/remove", accessStaff, removeStatement),
 
-	get("/imports", accessStaff, showImports),
-	postFiles("/imports", feed.MaxFileBytes+maxFormBytes, previewImport),
-	get("/imports/templates/:kind", accessStaff, sendImportTemplate),
-	get("/imports/:import", accessStaff, showImport),
-	post("/imports/:import/confirm", accessStaff, confirmImport),
-	post("/imports/:import/discard", accessStaff, discardImport),
+	defineGet("/imports", accessStaff, showImports),
+	defineUpload("/imports", feed.MaxFileBytes+maxFormBytes, previewImport),
+	defineGet("/imports/templates/:kind", accessStaff, sendImportTemplate),
+	defineGet("/imports/:import", accessStaff, showImport),
+	definePost("/imports/:import/confirm", accessStaff, confirmImport),
+	definePost("/imports/:import/discard", accessStaff, discardImport),
 
-	get("/audit", accessStaff, showAuditLog),
+	defineGet("/audit", accessStaff, showAuditLog),
 
-	get("/settings", accessAdmin, showSettings),
-	post("/settings", accessAdmin, updateSettings),
-	get("/settings/staff", accessAdmin, showStaff),
-	post("/settings/staff", accessAdmin, addStaff),
-	post("/settings/staff/:member/role", accessAdmin, setStaffRole),
-	post("/settings/staff/:member/remove", accessAdmin, removeStaff),
-	get("/settings/charging-rates", accessAdmin, showChargingRates),
-	post("/settings/charging-rates", accessAdmin, saveChargingRate),
-	post("/settings/charging-rates/:rate/remove", accessAdmin, removeChargingRate),
-	get("/settings/feed-key", accessAdmin, showFeedKey),
-	post("/settings/feed-key", accessAdmin, rotateFeedKey),
+	defineGet("/settings", accessAdmin, showSettings),
+	definePost("/settings", accessAdmin, updateSettings),
+	defineGet("/settings/staff", accessAdmin, showStaff),
+	definePost("/settings/staff", accessAdmin, addStaff),
+	definePost("/settings/staff/:member/role", accessAdmin, setStaffRole),
+	definePost("/settings/staff/:member/remove", accessAdmin, removeStaff),
+	defineGet("/settings/charging-rates", accessAdmin, showChargingRates),
+	definePost("/settings/charging-rates", accessAdmin, saveChargingRate),
+	definePost("/settings/charging-rates/:rate/remove", accessAdmin, removeChargingRate),
+	defineGet("/settings/feed-key", accessAdmin, showFeedKey),
+	definePost("/settings/feed-key", accessAdmin, rotateFeedKey),
 }
 
 // unknownRoute answers a path under /console that no route matches.
-var unknownRoute = get("", accessStaff, func(r *request) error {
+var unknownRoute = defineGet("", accessStaff, func(r *request) error {
 	return apperror.NotFound("no console route matches %s", r.gin.Request.URL.Path)
 })
 
-func get(path string, access accessLevel, handle handler) route {
+func defineGet(path string, access accessLevel, handle handler) route {
 	return route{http.MethodGet, path, access, maxFormBytes, handle}
 }
 
-func post(path string, access accessLevel, handle handler) route {
+func definePost(path string, access accessLevel, handle handler) route {
 	return route{http.MethodPost, path, access, maxFormBytes, handle}
 }
 
-func postFiles(path string, maxBodyBytes int64, handle handler) route {
+func defineUpload(path string, maxBodyBytes int64, handle handler) route {
 	return route{http.MethodPost, path, accessStaff, maxBodyBytes, handle}
 }
 
-func redirectToClaims(r *request) error { return r.redirect(claimsPath) }
+func redirectToClaims(r *request) error { return r.redirectTo(claimsPath) }

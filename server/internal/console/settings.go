@@ -33,7 +33,7 @@ func showSettings(r *request) error {
 		})
 		r.form.Values["features"] = settings.Features
 	}
-	return r.render("settings", gin.H{"Features": featureOptions, "TimeZones": listTimeZoneOptions(r.provider.TimeZone)})
+	return r.renderPage("settings", gin.H{"Features": featureOptions, "TimeZones": listTimeZoneOptions(r.provider.TimeZone)})
 }
 
 // listTimeZoneOptions includes currentZone, because the operator can create a provider in any zone.
@@ -53,7 +53,7 @@ func updateSettings(r *request) error {
 		ContactEmail: r.form.Get("contact_email"), ContactPhone: r.form.Get("contact_phone"), ContactURL: r.form.Get("contact_url"),
 	}
 	if err := r.Providers.UpdateSettings(r.ctx, r.staff.Actor(), settings, r.form.Get("version")); err != nil {
-		return r.refuse(err, showSettings)
+		return r.showRefusal(err, showSettings)
 	}
 	return r.redirectWithNotice(settingsPath, "Settings saved.")
 }
@@ -64,7 +64,7 @@ func showFeedKey(r *request) error { return r.renderFeedKey("") }
 func rotateFeedKey(r *request) error {
 	newKey, err := r.Providers.RotateFeedKey(r.ctx, r.staff.Actor(), r.form.Get("version"))
 	if err != nil {
-		return r.refuse(err, showFeedKey)
+		return r.showRefusal(err, showFeedKey)
 	}
 	return r.renderFeedKey(newKey)
 }
@@ -74,5 +74,5 @@ func (r *request) renderFeedKey(newKey string) error {
 	if err != nil {
 		return err
 	}
-	return r.render("feed_key", gin.H{"NewKey": newKey, "Version": version, "FeedURL": strings.TrimSuffix(r.PublicURL, "/") + "/feed"})
+	return r.renderPage("feed_key", gin.H{"NewKey": newKey, "Version": version, "FeedURL": strings.TrimSuffix(r.PublicURL, "/") + "/feed"})
 }

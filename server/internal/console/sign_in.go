@@ -15,7 +15,7 @@ const (
 	sessionCookieName = "novalane_staff"
 )
 
-func (r *request) authenticate() error {
+func (r *request) authenticateStaff() error {
 	// A missing cookie gives an empty token, which AuthenticateStaff refuses.
 	token, _ := r.gin.Cookie(sessionCookieName)
 	staff, err := r.Auth.AuthenticateStaff(r.ctx, token)
@@ -37,16 +37,16 @@ func (r *request) redirectToSignIn() {
 
 func showSignIn(r *request) error {
 	r.form.setDefaults(map[string]string{"next": r.query.Get("next")})
-	return r.render("sign_in", nil)
+	return r.renderPage("sign_in", nil)
 }
 
-func showCodeForm(r *request) error { return r.render("sign_in_code", nil) }
+func showCodeForm(r *request) error { return r.renderPage("sign_in_code", nil) }
 
 func sendSignInCode(r *request) error {
 	if err := r.Auth.StartStaffSignIn(r.ctx, r.form.Get("email"), r.gin.ClientIP()); err != nil {
-		return r.refuse(err, showSignIn)
+		return r.showRefusal(err, showSignIn)
 	}
-	if isResend := r.form.Values.Has("code"); isResend {
+	if isResend := r.form.Has("code"); isResend {
 		r.form.Del("code")
 		r.notice = &notice{Tone: "success", Text: "We've sent a new code."}
 	}
@@ -58,12 +58,12 @@ func verifySignInCode(r *request) error {
 	token, err := r.Auth.VerifyStaffSignIn(r.ctx, r.form.Get("email"), code, r.gin.ClientIP())
 	switch {
 	case apperror.HasCode(err, "unauthorized"):
-		return r.refuse(apperror.InvalidField("code", "wrong_code", "%v", err), showCodeForm)
+		return r.showRefusal(apperror.InvalidField("code", "wrong_code", "%v", err), showCodeForm)
 	case err != nil:
-		return r.refuse(err, showSignIn)
+		return r.showRefusal(err, showSignIn)
 	}
 	r.setCookie(sessionCookieName, token, auth.StaffSessionLifetime)
-	return r.redirect(resolveNextURL(r.form.Get("next")))
+	return r.redirectTo(resolveNextURL(r.form.Get("next")))
 }
 
 // resolveNextURL returns next if it is a page of the console, and otherwise the first page.

@@ -9,13 +9,13 @@ func showStaff(r *request) error {
 	if err != nil {
 		return err
 	}
-	return r.render("staff", members)
+	return r.renderPage("staff", members)
 }
 
 func addStaff(r *request) error {
 	member, err := r.Providers.AddStaff(r.ctx, r.staff.Actor(), r.form.Get("email"), r.form.Get("role"))
 	if err != nil {
-		return r.refuse(err, showStaff)
+		return r.showRefusal(err, showStaff)
 	}
 	return r.redirectWithNotice(staffPath, "%s can now sign in.", member.Email)
 }
@@ -25,7 +25,7 @@ func setStaffRole(r *request) error {
 	// The field must not preselect a role in the form that adds someone.
 	r.form.Del("role")
 	if err := r.Providers.SetStaffRole(r.ctx, r.staff.Actor(), memberID, role); err != nil {
-		return r.refuse(err, showStaff)
+		return r.showRefusal(err, showStaff)
 	}
 	if memberID == r.staff.ID && role != model.RoleAdmin {
 		return r.redirectWithNotice(claimsPath, "You're no longer an admin.")
@@ -35,7 +35,7 @@ func setStaffRole(r *request) error {
 
 func removeStaff(r *request) error {
 	if err := r.Providers.RemoveStaff(r.ctx, r.staff.Actor(), r.getID("member")); err != nil {
-		return r.refuse(err, showStaff)
+		return r.showRefusal(err, showStaff)
 	}
 	return r.redirectWithNotice(staffPath, "Access removed.")
 }

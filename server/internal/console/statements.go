@@ -35,7 +35,7 @@ func showStatements(r *request) error {
 	if err != nil {
 		return err
 	}
-	return r.render("statements", gin.H{"Statements": statements, "Selection": selection})
+	return r.renderPage("statements", gin.H{"Statements": statements, "Selection": selection})
 }
 
 // uploadStatementBatch saves each file by its name. A refused file does not stop the others.
@@ -60,10 +60,10 @@ func uploadStatementBatch(r *request) error {
 		return nil
 	})
 	showResults := func(r *request) error {
-		return r.render("statement_results", gin.H{"Saved": saved, "Refused": refused})
+		return r.renderPage("statement_results", gin.H{"Saved": saved, "Refused": refused})
 	}
 	if err != nil {
-		return r.refuse(err, showResults)
+		return r.showRefusal(err, showResults)
 	}
 	return showResults(r)
 }
@@ -79,7 +79,7 @@ func (r *request) describeUploadError(err error) string {
 
 func showNewStatement(r *request) error {
 	r.form.setDefaults(map[string]string{"lease_ref": r.query.Get("lease_ref")})
-	return r.render("statement_form", nil)
+	return r.renderPage("statement_form", nil)
 }
 
 func uploadStatement(r *request) error {
@@ -96,7 +96,7 @@ func uploadStatement(r *request) error {
 		return err
 	})
 	if err != nil {
-		return r.refuse(err, showNewStatement)
+		return r.showRefusal(err, showNewStatement)
 	}
 	return r.redirectWithNotice(statementsPath, "Statement uploaded for %s.", getDriverName(row.Identity))
 }

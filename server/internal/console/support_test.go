@@ -43,7 +43,7 @@ type submission struct {
 	files  []upload
 }
 
-func (b browser) submit(path string, body submission) apitest.Response {
+func (b browser) sendSubmission(path string, body submission) apitest.Response {
 	if body.files == nil {
 		return b.Send(http.MethodPost, path, "application/x-www-form-urlencoded", strings.NewReader(body.fields.Encode()))
 	}
@@ -63,7 +63,7 @@ func (b browser) submit(path string, body submission) apitest.Response {
 }
 
 func (b browser) postForm(path string, fields url.Values) apitest.Response {
-	return b.submit(path, submission{fields: fields})
+	return b.sendSubmission(path, submission{fields: fields})
 }
 
 // getText returns the visible text of a page that must load.

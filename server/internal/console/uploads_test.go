@@ -29,7 +29,7 @@ func (n *tenant) waitForImport(importID string) {
 // previewBalances uploads content and returns the path of its finished preview.
 func (n *tenant) previewBalances(content string) string {
 	body := submission{fields: url.Values{"kind": {"balances"}}, files: []upload{{"balances.csv", content}}}
-	importPath := getLocation(n.admin.submit("/console/imports", body))
+	importPath := getLocation(n.admin.sendSubmission("/console/imports", body))
 	n.waitForImport(path.Base(importPath))
 	return importPath
 }
@@ -38,7 +38,7 @@ func TestStatementBatchReportsEachFile(t *testing.T) {
 	owner := newTenant(t)
 	validName := owner.Lease.LeaseRef + "_2026-10-01_2026-12-31.PDF"
 
-	text := extractText(owner.admin.submit("/console/statements", submission{files: []upload{
+	text := extractText(owner.admin.sendSubmission("/console/statements", submission{files: []upload{
 		{"scan.pdf", samplePDF},
 		{"L_404_2026-10-01_2026-12-31.pdf", samplePDF},
 		{owner.Lease.LeaseRef + "_2026-02-30_2026-03-31.pdf", samplePDF},
@@ -57,7 +57,7 @@ func TestSingleStatementForUnknownLeaseKeepsPeriod(t *testing.T) {
 	owner := newTenant(t)
 	fields := url.Values{"lease_ref": {"L-404"}, "period_start": {"2026-10-01"}, "period_end": {"2026-12-31"}}
 
-	response := owner.admin.submit("/console/statements/new", submission{fields, []upload{{"statement.pdf", samplePDF}}})
+	response := owner.admin.sendSubmission("/console/statements/new", submission{fields, []upload{{"statement.pdf", samplePDF}}})
 
 	require.Contains(t, extractText(response.RequireStatus(http.StatusUnprocessableEntity)), "No lease has this reference.")
 	require.Equal(t, "2026-12-31", findInputValue(t, response, "period_end"))
@@ -66,7 +66,7 @@ func TestSingleStatementForUnknownLeaseKeepsPeriod(t *testing.T) {
 func TestImportWithoutFileAsksForOne(t *testing.T) {
 	owner := newTenant(t)
 
-	response := owner.admin.submit("/console/imports", submission{url.Values{"kind": {"leases"}}, []upload{}})
+	response := owner.admin.sendSubmission("/console/imports", submission{url.Values{"kind": {"leases"}}, []upload{}})
 
 	require.Contains(t, extractText(response.RequireStatus(http.StatusUnprocessableEntity)), "Choose a file to upload.")
 }

@@ -23,7 +23,7 @@ type CreateInput struct {
 
 // Create stores a provider with one admin. It returns the feed key, of which only a hash is stored.
 func (s *Service) Create(ctx context.Context, input CreateInput) (model.Provider, string, error) {
-	settings, err := Settings{Name: input.Name, Features: input.Features, TimeZone: input.TimeZone}.normalize()
+	settings, err := Settings{Name: input.Name, Features: input.Features, TimeZone: input.TimeZone}.normalizeFields()
 	if err != nil {
 		return model.Provider{}, "", err
 	}

@@ -38,7 +38,7 @@ func (s Settings) Version() string { return calculateVersion(fmt.Appendf(nil, "%
 
 // UpdateSettings replaces the provider's settings, unless they have changed since version was read.
 func (s *Service) UpdateSettings(ctx context.Context, actor audit.Actor, input Settings, version string) error {
-	settings, err := input.normalize()
+	settings, err := input.normalizeFields()
 	if err != nil {
 		return err
 	}

@@ -20,8 +20,8 @@ const (
 
 var phonePattern = regexp.MustCompile(`^\+?[ ()-]*(\d[ ()-]{0,3}){6,15}$`)
 
-// normalize returns the settings as they are stored, or the error of the first invalid field.
-func (s Settings) normalize() (normalized Settings, err error) {
+// normalizeFields returns the settings as they are stored, or the error of the first invalid field.
+func (s Settings) normalizeFields() (normalized Settings, err error) {
 	normalized = Settings{
 		Name: strings.TrimSpace(s.Name), TimeZone: strings.TrimSpace(s.TimeZone),
 		ContactPhone: strings.TrimSpace(s.ContactPhone),

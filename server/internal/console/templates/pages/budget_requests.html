@@ -11,7 +11,7 @@
         <p class="caption">{{if eq $state "pending"}}{{formatCount .Counts.PendingRequests}} waiting · oldest first{{else}}Newest first{{end}}</p>
       </div>
       <form class="toolbar" action="/console/budget-requests">
-        {{template "filter-select" dict "Form" .Query "Name" "state" "Label" "State" "Options" (listOptions "pending" "Pending" "approved" "Approved" "declined" "Declined")}}
+        {{template "filter-select" dict "Form" .Query "Name" "state" "Label" "State" "Options" $queue.StateOptions}}
       </form>
     </header>
     <div class="queue-items">

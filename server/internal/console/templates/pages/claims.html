@@ -12,7 +12,7 @@
       </div>
       <form class="toolbar" action="/console/claims" role="search">
         {{template "search-box" dict "Form" .Query "Label" "Name, email, rego or reference"}}
-        {{template "filter-select" dict "Form" .Query "Name" "state" "Label" "State" "Options" (listOptions "submitted" "Submitted" "approved" "Approved" "reimbursed" "Reimbursed" "rejected" "Rejected" "withdrawn" "Withdrawn")}}
+        {{template "filter-select" dict "Form" .Query "Name" "state" "Label" "State" "Options" $queue.StateOptions}}
         {{template "filter-select" dict "Form" .Query "Name" "category" "Label" "Category" "Options" $queue.CategoryOptions}}
       </form>
       {{template "lease-selection" dict "Selection" $queue.Selection "ClearPath" "/console/claims"}}
@@ -24,7 +24,7 @@
           <a class="queue-item" href="{{$.KeepQuery (printf "/console/claims/%s" .ID)}}" {{if eq .ID $.Data.Review.ID}}aria-current="true"{{end}}>
             <strong class="truncate">{{template "driver-name" .}}</strong>
             <strong>{{.Amount.FormatCurrency}}</strong>
-            <span class="caption truncate">{{.CategoryName}} · {{if .Duplicates}}<span class="warning">Possible duplicate</span>{{else}}{{$.FormatAge .CreatedAt}}{{end}}</span>
+            <span class="caption truncate">{{.CategoryName}} · {{if and .Duplicates (not $queue.IsHistory)}}<span class="warning">Possible duplicate</span>{{else}}{{$.FormatAge .CreatedAt}}{{end}}</span>
           </a>
         </li>
         {{end}}

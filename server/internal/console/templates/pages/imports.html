@@ -8,7 +8,7 @@
     <div class="option-grid" role="radiogroup" aria-label="What the file holds">
       {{range .Data.Kinds}}
       <label class="option option-card">
-        <input type="radio" name="kind" value="{{.Value}}" {{if $.Form.Has "kind" .Value}}checked{{end}}>
+        <input type="radio" name="kind" value="{{.Value}}" {{if $.Form.IsSelected "kind" .Value}}checked{{end}}>
         <span><strong>{{.Label}}</strong><span class="caption">{{.Description}}</span></span>
       </label>
       {{end}}

@@ -20,7 +20,7 @@
             <tr>
               <td>
                 <input type="checkbox" name="claim_id" value="{{.ID}}" data-cents="{{.Amount.Cents}}"
-                  aria-label="{{.Amount.FormatCurrency}} for {{template "driver-name" .}}" {{if $.Form.Has "claim_id" .ID.String}}checked{{end}}>
+                  aria-label="{{.Amount.FormatCurrency}} for {{template "driver-name" .}}" {{if $.Form.IsSelected "claim_id" .ID.String}}checked{{end}}>
               </td>
               <td><a href="/console/leases/{{.LeaseID}}"><strong class="truncate">{{template "driver-name" .}}</strong></a><span class="caption truncate">{{.LeaseRef}} · {{.Rego}}</span></td>
               <td>

@@ -17,7 +17,7 @@
       <div class="fields">
         {{range .Data.Features}}
         <label class="option option-card">
-          <input type="checkbox" name="features" value="{{.Value}}" {{if $.Form.Has "features" .Value}}checked{{end}}>
+          <input type="checkbox" name="features" value="{{.Value}}" {{if $.Form.IsSelected "features" .Value}}checked{{end}}>
           <span><strong>{{.Label}}</strong><span class="caption">{{.Description}}</span></span>
         </label>
         {{end}}

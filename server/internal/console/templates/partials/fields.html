@@ -24,7 +24,7 @@
 {{end}}
 
 {{define "options"}}
-{{range .Options}}<option value="{{.Value}}" {{if $.Form.Has $.Name .Value}}selected{{end}}>{{.Label}}</option>{{end}}
+{{range .Options}}<option value="{{.Value}}" {{if $.Form.IsSelected $.Name .Value}}selected{{end}}>{{.Label}}</option>{{end}}
 {{end}}
 
 {{define "field-note"}}
