@@ -148,7 +148,7 @@
 .sign-in > main > * { max-width: 380px; margin: auto; }
 
 @media (width < 1100px) {
-  .shell { grid-template-columns: 96px minmax(0, 1fr); }
+  .shell { grid-template-columns: 104px minmax(0, 1fr); }
   .sidebar { padding-inline: 4px; }
   .brand, .account { justify-content: center; padding-inline: 0; }
   .brand > div, .account > div { display: none; }
@@ -167,7 +167,7 @@
 
   .nav-count {
     position: absolute;
-    inset: 4px auto auto 52px;
+    inset: 4px auto auto 56px;
     padding: 0 5px;
     border-radius: 8px;
     background: var(--primary);

@@ -132,8 +132,8 @@ tr:has(.row-link) { position: relative; }
 .row-link:hover { text-decoration: none; }
 
 .changes { display: grid; gap: 2px; font-size: 13px; overflow-wrap: anywhere; }
-.changes del { color: var(--text-secondary); text-decoration: none; }
-.changes ins { text-decoration: none; }
+.changes del, .changes ins { display: inline-block; text-decoration: none; }
+.changes del { color: var(--text-secondary); }
 
 dialog {
   width: 380px;

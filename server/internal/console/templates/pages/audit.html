@@ -21,7 +21,7 @@
           {{range .Data.Entries.Items}}
           <tr>
             <td class="no-wrap">{{$.FormatDay .CreatedAt}}<span class="caption">{{$.FormatTime .CreatedAt}}</span></td>
-            <td>{{.ActorName}}<span class="caption">{{formatLabel .ActorType}}</span></td>
+            <td>{{.ActorName}}{{if ne .ActorName (formatLabel .ActorType)}}<span class="caption">{{formatLabel .ActorType}}</span>{{end}}</td>
             <td>
               <strong>{{formatLabel .Action}}</strong>
               {{if .LeaseID}}<a class="caption" href="/console/leases/{{.LeaseID}}">{{.Subject}}</a>{{else}}<span class="caption">{{.Subject}}</span>{{end}}
