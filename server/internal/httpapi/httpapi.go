@@ -16,7 +16,6 @@ import (
 
 // Handlers implements api.ServerInterface.
 type Handlers struct {
-	api.ServerInterface
 	domain.Services
 	DB      *gorm.DB
 	Clock   clock.Clock
