@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import useIsNarrow, { COMPACT_WIDTH } from '../hooks/useIsNarrow';
 import { setBalanceHidden, useIsBalanceHidden } from '../stores/balanceVisibility.store';
 import { MIN_TOUCH_SIZE, spacing } from '../styles/theme';
-import { formatShortDate } from '../utils/dates';
+import { formatIsoDate, formatShortDate, getToday } from '../utils/dates';
 import { convertToCents, formatMoney } from '../utils/money';
 import { formatCount } from '../utils/numbers';
 import Icon from './Icon';
@@ -34,8 +34,11 @@ function listNotes(balance, isHidden) {
   if (balance.pending_claims_count === 0) return [asOfNote];
 
   const pendingClaims = formatCount(balance.pending_claims_count, 'pending claim');
-  if (isHidden) return [pendingClaims, asOfNote];
-  return [`${formatMoney(balance.available_after_pending)} after ${pendingClaims}`, asOfNote];
+  const pendingNote = isHidden
+    ? pendingClaims
+    : `${formatMoney(balance.available_after_pending)} after ${pendingClaims}`;
+  // Today's date is not worth a second line.
+  return formatIsoDate(balance.as_of) === getToday() ? [pendingNote] : [pendingNote, asOfNote];
 }
 
 function describeAmount({ available }, isHidden) {

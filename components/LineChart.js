@@ -59,8 +59,8 @@ function SeriesLabel({ label, labelSide = 'left', points, scale }) {
   return <ChartLabel style={[styles.seriesLabel, position]}>{label}</ChartLabel>;
 }
 
-function DateAxis({ startDate, endDate }) {
-  const labels = createDateLabels(startDate, endDate);
+function DateAxis({ startDate, endDate, width }) {
+  const labels = createDateLabels(startDate, endDate, width);
   const lastIndex = labels.length - 1;
   return (
     <View style={styles.axis}>
@@ -108,7 +108,7 @@ export default function LineChart({ summary, startDate, endDate, series, height 
             <SeriesLabel key={seriesProps.label} {...seriesProps} scale={scale} />
           ))}
       </View>
-      <DateAxis startDate={startDate} endDate={endDate} />
+      <DateAxis startDate={startDate} endDate={endDate} width={width} />
     </View>
   );
 }

@@ -4,10 +4,11 @@ import { getCategoryIcon } from '../constants/categoryIcons';
 import { useIsFeatureOffered } from '../services/lease.service';
 import { formatShortDate } from '../utils/dates';
 import { convertToCents, formatMoney } from '../utils/money';
+import Banner from './Banner';
 import CardList from './CardList';
-import EmptyState from './EmptyState';
 import ListRow from './ListRow';
-import QueryState from './QueryState';
+import RetryBanner from './RetryBanner';
+import { SkeletonRows } from './Skeleton';
 import Text from './Text';
 
 const SOURCES = {
@@ -36,6 +37,18 @@ function TransactionRow({ transaction, hasCategory }) {
   );
 }
 
+function EmptyTransactions({ query }) {
+  if (query.isPending) return <SkeletonRows rowCount={3} />;
+  if (query.isLoadingError) return <RetryBanner query={query} subject="your transactions" />;
+  return (
+    <Banner
+      icon="card-outline"
+      title="No transactions yet"
+      message="Card payments and paid claims appear here."
+    />
+  );
+}
+
 /** The pages of a transactions `query` beneath `header`. `hasCategory` names each row's category. */
 export default function TransactionList({ query, header, hasCategory = false, onRefresh }) {
   return (
@@ -52,18 +65,7 @@ export default function TransactionList({ query, header, hasCategory = false, on
       renderRow={(transaction) => (
         <TransactionRow transaction={transaction} hasCategory={hasCategory} />
       )}
-      emptyState={
-        <QueryState query={query} hasFreshnessBanner={false}>
-          {() => (
-            <EmptyState
-              icon="card-outline"
-              tone="neutral"
-              title="No transactions yet"
-              message="Card payments and paid claims appear here once your provider records them."
-            />
-          )}
-        </QueryState>
-      }
+      emptyState={<EmptyTransactions query={query} />}
       pagedQuery={query}
       onRefresh={onRefresh}
     />

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 const MAX_MONTH_AXIS_DAYS = 366;
 const MAX_DAY_AXIS_DAYS = 120;
+const MIN_FOUR_LABEL_WIDTH = 290;
 
 /**
  * Returns the functions that place a date and a value in a plot of `width` by `height`. The value
@@ -19,17 +20,17 @@ export function createChartScale({ startDate, endDate, values, width, height, in
   };
 }
 
-function getAxisFormat(dayCount) {
+function getAxisFormat(dayCount, width) {
   if (dayCount <= MAX_DAY_AXIS_DAYS)
     return { labelCount: Math.min(dayCount + 1, 3), format: 'D MMM' };
   if (dayCount <= MAX_MONTH_AXIS_DAYS) return { labelCount: 5, format: 'MMM' };
-  return { labelCount: 4, format: 'MMM YYYY' };
+  return { labelCount: width < MIN_FOUR_LABEL_WIDTH ? 3 : 4, format: 'MMM YYYY' };
 }
 
-/** Returns evenly spaced labels from `startDate` to `endDate`, both included. */
-export function createDateLabels(startDate, endDate) {
+/** Returns evenly spaced labels from `startDate` to `endDate`, both included, to fit `width`. */
+export function createDateLabels(startDate, endDate, width) {
   const dayCount = Math.max(dayjs(endDate).diff(startDate, 'day'), 1);
-  const { labelCount, format } = getAxisFormat(dayCount);
+  const { labelCount, format } = getAxisFormat(dayCount, width);
   return Array.from({ length: labelCount }, (_, index) =>
     dayjs(startDate)
       .add(Math.round((dayCount * index) / (labelCount - 1)), 'day')

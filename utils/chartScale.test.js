@@ -36,6 +36,12 @@ describe('createDateLabels', () => {
     ['2026-11-10', '2027-11-10', ['Nov', 'Feb', 'May', 'Aug', 'Nov']],
     ['2025-11-10', '2028-11-10', ['Nov 2025', 'Nov 2026', 'Nov 2027', 'Nov 2028']],
   ])('labels %s to %s', (startDate, endDate, expectedLabels) => {
-    expect(createDateLabels(startDate, endDate)).toEqual(expectedLabels);
+    expect(createDateLabels(startDate, endDate, 320)).toEqual(expectedLabels);
+  });
+
+  test('a narrow chart has one label fewer', () => {
+    const expectedLabels = ['Nov 2025', 'May 2027', 'Nov 2028'];
+
+    expect(createDateLabels('2025-11-10', '2028-11-10', 250)).toEqual(expectedLabels);
   });
 });

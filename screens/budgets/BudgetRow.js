@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   chip: { flexShrink: 1, paddingVertical: 2 },
-  remaining: { maxWidth: '50%', textAlign: 'right' },
+  remaining: { flexShrink: 0, maxWidth: '50%', textAlign: 'right' },
   details: { rowGap: 0 },
 });

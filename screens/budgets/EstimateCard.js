@@ -19,7 +19,7 @@ const DEBOUNCE_DELAY_MS = 250;
 const NO_AMOUNT = '—';
 
 function getMissingEstimateText({ newAnnual, hasFailed, isOnline }) {
-  if (!isOnline) return 'The estimate shows when you are back online.';
+  if (!isOnline) return 'Connect to see the effect.';
   if (newAnnual === null) return 'Enter a new budget to see the effect.';
   return hasFailed ? "We couldn't work out the estimate." : 'Working it out…';
 }

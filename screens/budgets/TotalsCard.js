@@ -9,11 +9,11 @@ import { formatWholeDollars } from '../../utils/money';
 import { describeRemaining } from './budgetText';
 import SpendDonut from './SpendDonut';
 
-function describeProgress({ items, totals }) {
+function describeProgress({ items, totals }, separator) {
   const spendText = `${formatWholeDollars(totals.spent_ytd)} of ${formatWholeDollars(totals.annual_budget)}`;
   if (totals.elapsed_days === null) return spendText;
   const yearLength = dayjs(items[0].year_end).diff(items[0].year_start, 'day');
-  return `${spendText} · day ${totals.elapsed_days} of ${yearLength}`;
+  return `${spendText}${separator}day ${totals.elapsed_days} of ${yearLength}`;
 }
 
 export default function TotalsCard({ budgetList }) {
@@ -31,7 +31,7 @@ export default function TotalsCard({ budgetList }) {
       <Figure
         {...describeRemaining(remaining)}
         variant={isCompact ? 'heading' : 'title'}
-        note={describeProgress(budgetList)}
+        note={describeProgress(budgetList, isCompact ? '\n' : ' · ')}
       />
     </Card>
   );

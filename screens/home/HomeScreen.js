@@ -13,6 +13,7 @@ import { useReadingsQuery } from '../../services/readings.service';
 import { useStatementsQuery } from '../../services/statements.service';
 import InboxButton from '../notifications/InboxButton';
 import BalanceCard from './BalanceCard';
+import DueBadges from './DueBadges';
 import HomeAlerts from './HomeAlerts';
 import HomeTiles, { SkeletonTiles } from './HomeTiles';
 import LeaseCard from './LeaseCard';
@@ -71,6 +72,7 @@ export default function HomeScreen() {
               budgets={budgetsQuery.data?.items}
               readingSummary={readingsQuery.data?.summary}
             />
+            <DueBadges dueItems={lease.due_items} />
             <HomeTiles
               lease={lease}
               balanceQuery={balanceQuery}

@@ -1,13 +1,7 @@
-import { formatDate, formatShortDate, formatWeekdayDate, getToday } from '../../utils/dates';
+import { formatDate, formatShortDate, getToday } from '../../utils/dates';
 import { formatWholeDollars } from '../../utils/money';
-import { formatCount } from '../../utils/numbers';
 
 // An alert is the props of a Banner, with a `key` and, where it opens a screen, a `route`.
-
-const DUE_ITEMS = {
-  registration: { name: 'Rego', icon: 'car-outline' },
-  service: { name: 'Service', icon: 'construct-outline' },
-};
 
 function createTermAlert(lease) {
   const alert = { key: 'term', tone: 'info', icon: 'calendar-outline' };
@@ -18,7 +12,7 @@ function createTermAlert(lease) {
   }
   if (lease.start_date > getToday()) {
     const title = `Your lease starts on ${formatShortDate(lease.start_date)}`;
-    return { ...alert, title, message: 'Spending and kilometres count from that day.' };
+    return { ...alert, title, message: 'Your figures count from that day.' };
   }
   if (lease.months_remaining === 0) {
     const title = `Your term ended on ${formatShortDate(lease.end_date)}`;
@@ -69,32 +63,14 @@ function createBudgetAlert(budgets) {
   };
 }
 
-function describeDaysRemaining(dayCount) {
-  if (dayCount < 0) return `was due ${formatCount(-dayCount, 'day')} ago`;
-  if (dayCount === 0) return 'is due today';
-  if (dayCount === 1) return 'is due tomorrow';
-  return `is due in ${dayCount} days`;
-}
-
-function createDueAlert({ kind, due_date: dueDate, days_remaining: dayCount }) {
-  const { name, icon } = DUE_ITEMS[kind];
-  return {
-    key: kind,
-    tone: dayCount < 0 ? 'error' : 'primary',
-    icon,
-    title: `${name} ${describeDaysRemaining(dayCount)}`,
-    message: formatWeekdayDate(dueDate),
-  };
-}
-
 function createOdometerAlert(lease, readingSummary) {
   if (!lease.provider.features.includes('km') || !readingSummary?.fbt_reading_date) return null;
   return {
     key: 'odometer',
     tone: 'primary',
     icon: 'speedometer-outline',
-    title: 'Add your 31 March odometer reading',
-    message: 'Your provider needs it for the FBT year.',
+    title: '31 March odometer reading',
+    message: 'Add it for the end of the FBT year.',
     route: ['Kilometres'],
   };
 }
@@ -105,7 +81,6 @@ export function listAlerts({ lease, budgets = [], readingSummary }) {
   return [
     createTermAlert(lease),
     createBudgetAlert(budgets),
-    ...lease.due_items.map(createDueAlert),
     createOdometerAlert(lease, readingSummary),
   ].filter(Boolean);
 }

@@ -151,8 +151,8 @@ describe('alerts', () => {
       lease: { registration_due: getRelativeDate(12), next_service_due: getRelativeDate(-5) },
     });
 
-    expect(await screen.findByText('Rego is due in 12 days')).toBeOnTheScreen();
-    expect(screen.getByText('Service was due 5 days ago')).toBeOnTheScreen();
+    expect(await screen.findByText('Rego due in 12 days')).toBeOnTheScreen();
+    expect(screen.getByText('Service 5 days overdue')).toBeOnTheScreen();
   });
 });
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '../support';
 import { launchAt, resetServerClock } from '../support/figures';
 
-const ODOMETER_PROMPT = 'Add your 31 March odometer reading';
+const ODOMETER_PROMPT = '31 March odometer reading';
 
 afterEach(resetServerClock);
 

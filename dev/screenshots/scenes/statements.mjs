@@ -1,7 +1,7 @@
 import { openAsNewDriver, SEEDED_EMAIL } from '../figureDrivers.mjs';
 
 // The browser's PDF viewer gives no signal when it has drawn a page.
-const PDF_RENDER_DELAY_MS = 2000;
+const PDF_RENDER_DELAY_MS = 5000;
 
 async function openSeededList(stage, appOptions) {
   await stage.openApp({ email: SEEDED_EMAIL, ...appOptions });
