@@ -25,6 +25,8 @@ export function createStage({ page, backend, previewUrl, signInOnce }) {
 
     await page.addInitScript(
       (setup) => {
+        // The PDF preview is a frame with no storage.
+        if (window !== window.top) return;
         Object.assign(localStorage, setup.savedItems);
         window.previewOptions = setup.previewOptions;
       },

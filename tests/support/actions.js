@@ -25,7 +25,7 @@ export async function pickDate(label, date) {
 }
 
 export function waitUntilGone(text) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }
 
 export function setOnline(phone, isOnline) {
