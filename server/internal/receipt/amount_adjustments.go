@@ -1,6 +1,9 @@
 package receipt
 
-import "slices"
+import (
+	"maps"
+	"slices"
+)
 
 // applyAdjustments moves the evidence from a printed total to the amount paid, where the receipt explains the difference.
 func applyAdjustments(amountScores scores[cents], entries []entry) {
@@ -57,7 +60,7 @@ func applyMisreadSurcharge(amountScores scores[cents], entries []entry) {
 func applyCashRounding(amountScores scores[cents], entries []entry) {
 	roundings := selectAmounts(entries, roleRounding)
 	cardPayments := selectAmounts(entries, roleCardPayment)
-	for _, total := range selectAmounts(entries, roleSubtotal, roleTotal, roleFinalTotal, roleDue) {
+	for _, total := range slices.Sorted(maps.Keys(amountScores)) {
 		if total%5 == 0 || slices.Contains(cardPayments, total) {
 			continue
 		}

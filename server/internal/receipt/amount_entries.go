@@ -28,7 +28,10 @@ var (
 	// unitPattern follows a quantity, a rate or a time of day.
 	unitPattern = regexp.MustCompile(`(?i)^ ?(%|/ ?(l|k|min)|(l|lt|ltrs?|litres?|kwh?|km|c|cpl|hrs?|mins?|am|pm|per)\b)`)
 	// lostPointPattern matches a line that ends in an amount whose decimal point was read as a space, a dash or a colon.
-	lostPointPattern = regexp.MustCompile(`(?i)^(\D*(?:total|cash|change)\D*(?:\d+ ?%\D*)?\d+)[ :-](\d\d\W*)$`)
+	lostPointPattern = regexp.MustCompile(`(?i)^(\D*(?:total|cash|change|rounding)\D*(?:\d+ ?%\D*)?\d+)[ :-](\d\d\W*)$`)
+	// letterZeroPattern matches an amount in which a zero may have been read as the letter O.
+	letterZeroPattern  = regexp.MustCompile(`(?:\d|\b[Oo])[\dOo]* ?[.,] ?[\dOo]{2}\b`)
+	letterZeroReplacer = strings.NewReplacer("O", "0", "o", "0")
 )
 
 // parseEntries returns the amounts in text, in order, each classified by the words before it.
@@ -36,7 +39,7 @@ func parseEntries(text string) []entry {
 	var entries []entry
 	heading := ""
 	for line := range strings.Lines(text) {
-		lineEntries := parseLine(lostPointPattern.ReplaceAllString(strings.TrimSpace(line), "$1.$2"), heading)
+		lineEntries := parseLine(repairAmounts(line), heading)
 		entries = append(entries, lineEntries...)
 		heading = ""
 		if len(lineEntries) == 0 {
@@ -44,6 +47,11 @@ func parseEntries(text string) []entry {
 		}
 	}
 	return entries
+}
+
+func repairAmounts(line string) string {
+	line = letterZeroPattern.ReplaceAllStringFunc(strings.TrimSpace(line), letterZeroReplacer.Replace)
+	return lostPointPattern.ReplaceAllString(line, "$1.$2")
 }
 
 // parseLine returns the amounts on one line. An amount that stands alone takes heading, the line above, as its label.
@@ -75,7 +83,6 @@ func isBlankLabel(label string) bool {
 // relabelTableRow handles amounts in columns. In "Total 450.00 45.00 495.00" the label belongs to the last column.
 // In a tax summary's "Total 450.00 45.00" the columns are the taxed amount and its tax.
 func relabelTableRow(row []entry) {
-	const minTaxPercent, maxTaxPercent = 4, 15
 	if len(row) < 2 || slices.ContainsFunc(row[1:], func(e entry) bool { return !isBlankLabel(e.label) }) {
 		return
 	}
@@ -83,11 +90,16 @@ func relabelTableRow(row []entry) {
 	rowLabel := first.label
 	first.label = ""
 	switch {
-	case last.amount*100 >= previous.amount*minTaxPercent && last.amount*100 <= previous.amount*maxTaxPercent:
+	case isPlausibleTax(last.amount, previous.amount):
 		previous.label, last.label = "taxable", "tax"
 	case last.amount >= first.amount:
 		last.label = rowLabel
 	}
+}
+
+func isPlausibleTax(tax, taxedAmount cents) bool {
+	const minTaxPercent, maxTaxPercent = 4, 15
+	return tax > 0 && tax*100 >= taxedAmount*minTaxPercent && tax*100 <= taxedAmount*maxTaxPercent
 }
 
 func parseMoney(number string) (cents, bool) {

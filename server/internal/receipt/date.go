@@ -21,7 +21,7 @@ var dateLabelRules = []struct {
 	pattern *regexp.Regexp
 	weight  float64
 }{
-	{compileWords(`due|next|exp|expiry|expires?|expiration|valid|until|ends?|before|pay by|use by|redeem|offer|promo\w*`), 0},
+	{compileWords(`due|next|exp|expiry|expires?|expiration|valid|until|ends?|before|pay by|use by|redeem|offer|promo|promotion`), 0},
 	{compileWords(`last|previous|warranty|(rego|registration)( date)?$|registered|build|built|delivery|birth|dob|since|period|effective|from|to$`), 0},
 	{compileWords(`paid|payment|purchased?|transaction|eftpos|visa|mastercard`), 6},
 	{compileWords(`printed|print|reprint\w*|booked|booking|promised|date in|order date`), 1},

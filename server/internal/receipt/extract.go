@@ -8,7 +8,7 @@ import (
 
 // A wrong value costs the driver more than an empty field, so weak or contested evidence chooses nothing.
 var (
-	amountThreshold = threshold{minScore: 2, minLead: 1.25}
+	amountThreshold = threshold{minScore: 2, minLead: 1.5}
 	dateThreshold   = threshold{minScore: 0.5, minLead: 1.2}
 	topicThreshold  = threshold{minScore: 2, minLead: 1.4}
 )

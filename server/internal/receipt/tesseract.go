@@ -70,7 +70,11 @@ func findTesseract() (string, error) {
 // recognizePage reads page as one block of text. The process is killed when ctx ends.
 func (t tesseract) recognizePage(ctx context.Context, page *image.Gray) (recognition, error) {
 	command := exec.CommandContext(ctx, t.path, "stdin", "stdout", "-l", tesseractLanguage, "--psm", "6", "--dpi", "300",
-		"-c", "tessedit_do_invert=0", "-c", "tessedit_create_tsv=1")
+		"-c", "tessedit_create_tsv=1",
+		// Retrying each doubtful line as white on black would double the time.
+		"-c", "tessedit_do_invert=0",
+		// The default of 1.3 drops lines in larger type than the rest, which is how tills print the total.
+		"-c", "textord_excess_blobsize=3")
 	// Without the limit each process starts four spinning threads, which is slower under any load.
 	command.Env = append(os.Environ(), "OMP_THREAD_LIMIT=1")
 	command.Stdin = bytes.NewReader(encodePGM(page))
