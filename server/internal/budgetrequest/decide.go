@@ -12,6 +12,7 @@ import (
 	"novalane/server/internal/apperror"
 	"novalane/server/internal/audit"
 	"novalane/server/internal/budget"
+	"novalane/server/internal/database"
 	"novalane/server/internal/live"
 	"novalane/server/internal/model"
 	"novalane/server/internal/money"
@@ -31,7 +32,7 @@ func (s *Service) Decide(ctx context.Context, provider model.Provider, actor aud
 		return row, err
 	}
 	now := s.Clock.Now()
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = database.RunWithDeadlockRetry(s.DB.WithContext(ctx), func(tx *gorm.DB) error {
 		result := tx.Model(&model.BudgetChangeRequest{}).
 			Where("id = ? AND provider_id = ? AND state = ?", requestID, provider.ID, model.RequestPending).
 			Updates(map[string]any{

@@ -11,6 +11,7 @@ import (
 	"novalane/server/internal/audit"
 	"novalane/server/internal/budget"
 	"novalane/server/internal/civildate"
+	"novalane/server/internal/database"
 	"novalane/server/internal/lease"
 	"novalane/server/internal/model"
 )
@@ -50,7 +51,7 @@ func (s *Service) Withdraw(ctx context.Context, viewer lease.Viewer, actor audit
 
 // Decide approves, rejects or reimburses the provider's claim claimID, whether or not its lease is closed.
 func (s *Service) Decide(ctx context.Context, provider model.Provider, actor audit.Actor, claimID uuid.UUID, decision Decision) (row ProviderRow, err error) {
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = database.RunWithDeadlockRetry(s.DB.WithContext(ctx), func(tx *gorm.DB) error {
 		changed, err := s.applyDecision(tx, provider, actor, []uuid.UUID{claimID}, decision)
 		if err != nil {
 			return err

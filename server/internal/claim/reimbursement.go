@@ -28,7 +28,7 @@ type Payment struct {
 // ReimburseAll reimburses the provider's approved claims among claimIDs and returns them, without their Duplicates.
 // It skips the others. A nil paidOn means today.
 func (s *Service) ReimburseAll(ctx context.Context, provider model.Provider, actor audit.Actor, claimIDs []uuid.UUID, paidOn *civildate.Date) (reimbursed []ProviderRow, err error) {
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = database.RunWithDeadlockRetry(s.DB.WithContext(ctx), func(tx *gorm.DB) error {
 		reimbursed, err = reimburseClaims(tx, provider, actor, s.Clock.Now(), claimIDs, paidOn)
 		return err
 	})

@@ -39,7 +39,7 @@ type transition struct {
 }
 
 // applyTransition changes those of the provider's claims among claimIDs whose state allows it, and returns them.
-// The UPDATE is conditional, so concurrent changes have one winner, and locks in ID order, so they cannot deadlock.
+// The UPDATE is conditional, so concurrent changes have one winner, and locks in ID order, so two calls cannot deadlock.
 func applyTransition(tx *gorm.DB, actor audit.Actor, now time.Time, claimIDs []uuid.UUID, change transition) ([]ProviderRow, error) {
 	var changedIDs []uuid.UUID
 	err := tx.Raw(`

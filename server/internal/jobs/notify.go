@@ -47,7 +47,8 @@ func notifyProviderDrivers(db *gorm.DB, provider model.Provider, now time.Time) 
 		if err != nil || len(leases) == 0 {
 			return err
 		}
-		if err := db.Transaction(func(tx *gorm.DB) error { return notifyBatch(tx, provider, now, leases) }); err != nil {
+		err = database.RunWithDeadlockRetry(db, func(tx *gorm.DB) error { return notifyBatch(tx, provider, now, leases) })
+		if err != nil {
 			return err
 		}
 		lastLeaseRef = leases[len(leases)-1].LeaseRef
