@@ -2,6 +2,7 @@ package clock
 
 import (
 	"fmt"
+	"path"
 	"sync"
 	"time"
 	_ "time/tzdata" // The binary must resolve zones on hosts without a zoneinfo directory.
@@ -16,7 +17,8 @@ func LoadLocation(name string) (*time.Location, error) {
 		return location.(*time.Location), nil
 	}
 	location, err := time.LoadLocation(name)
-	if err != nil || name == "" || name == "Local" {
+	// The zoneinfo directory also resolves "Australia//Sydney", and such spellings would grow the cache without bound.
+	if err != nil || name != path.Clean(name) || name == "Local" {
 		return nil, fmt.Errorf("%q is not an IANA time zone name such as Australia/Sydney", name)
 	}
 	locationsByName.Store(name, location)
