@@ -99,13 +99,17 @@ func calculateEstimate(leaseRow model.Lease, category model.BudgetCategory, newA
 	if newAnnual.IsNegative() || newAnnual.GreaterThan(budget.MaxAnnualBudget) {
 		return Estimate{}, apperror.InvalidField("new_annual", "budget_out_of_range", "new_annual %s must be from 0 to %s", newAnnual, budget.MaxAnnualBudget)
 	}
-	delta := newAnnual.Sub(category.AnnualBudget).MulRatio(1, leaseRow.PayFrequency.PaysPerYear())
+	delta := calculateDelta(category.AnnualBudget, newAnnual, leaseRow.PayFrequency)
 	return Estimate{
 		CurrentDeduction: leaseRow.NextDeductionAmount,
 		NewDeduction:     applyDelta(leaseRow.NextDeductionAmount, delta),
 		DeductionDelta:   delta,
 		PayFrequency:     leaseRow.PayFrequency,
 	}, nil
+}
+
+func calculateDelta(currentAnnual, newAnnual money.Amount, frequency model.PayFrequency) money.Amount {
+	return newAnnual.Sub(currentAnnual).MulRatio(1, frequency.PaysPerYear())
 }
 
 // applyDelta never returns a negative deduction.

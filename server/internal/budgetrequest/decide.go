@@ -24,6 +24,9 @@ type Decision struct {
 	State               model.RequestState
 	Reason              string
 	NextDeductionAmount *money.Amount
+	// ExpectedDeduction, if set, is the deduction that NextDeductionAmount was based on.
+	// The approval is refused with the code stale_deduction when the lease has another.
+	ExpectedDeduction *money.Amount
 }
 
 // Decide applies decision to the provider's pending request requestID. Concurrent decisions have one winner.
@@ -50,7 +53,7 @@ func (s *Service) Decide(ctx context.Context, provider model.Provider, actor aud
 		if err := recordDecision(tx, actor, now, row, decision); err != nil || decision.State == model.RequestDeclined {
 			return err
 		}
-		return applyApproval(tx, provider, now, &row, decision.NextDeductionAmount)
+		return applyApproval(tx, provider, now, &row, decision)
 	})
 	return row, err
 }
@@ -66,13 +69,12 @@ func (d Decision) validate() error {
 }
 
 // applyApproval leaves imported_annual_budget alone, so that an import which repeats the old budget does not undo the approval.
-func applyApproval(tx *gorm.DB, provider model.Provider, now time.Time, row *ProviderRow, newDeduction *money.Amount) error {
-	if newDeduction != nil {
-		err := tx.Model(&model.Lease{}).Where("id = ?", row.LeaseID).Updates(map[string]any{"next_deduction_amount": *newDeduction, "updated_at": now}).Error
-		if err != nil {
-			return fmt.Errorf("set deduction of lease %s: %w", row.LeaseID, err)
+func applyApproval(tx *gorm.DB, provider model.Provider, now time.Time, row *ProviderRow, decision Decision) error {
+	if decision.NextDeductionAmount != nil {
+		if err := setDeduction(tx, now, row.LeaseID, decision); err != nil {
+			return err
 		}
-		row.CurrentDeduction = *newDeduction
+		row.CurrentDeduction = *decision.NextDeductionAmount
 	}
 	if err := tx.Model(&model.BudgetCategory{}).Where("id = ?", row.CategoryID).Update("annual_budget", row.NewAnnual).Error; err != nil {
 		return fmt.Errorf("set annual_budget of category %s: %w", row.CategoryID, err)
@@ -82,6 +84,21 @@ func applyApproval(tx *gorm.DB, provider model.Provider, now time.Time, row *Pro
 		return err
 	}
 	return live.Publish(tx, row.DriverID, live.TopicBudgets, live.TopicLease, live.TopicBalance)
+}
+
+func setDeduction(tx *gorm.DB, now time.Time, leaseID uuid.UUID, decision Decision) error {
+	query := tx.Model(&model.Lease{}).Where("id = ?", leaseID)
+	if decision.ExpectedDeduction != nil {
+		query = query.Where("next_deduction_amount = ?", *decision.ExpectedDeduction)
+	}
+	result := query.Updates(map[string]any{"next_deduction_amount": *decision.NextDeductionAmount, "updated_at": now})
+	if result.Error != nil {
+		return fmt.Errorf("set deduction of lease %s: %w", leaseID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return apperror.Conflict("stale_deduction", "next_deduction_amount of lease %s is no longer %s", leaseID, decision.ExpectedDeduction)
+	}
+	return nil
 }
 
 // recordDecision needs the values that row had before the approval was applied.

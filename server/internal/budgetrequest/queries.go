@@ -32,9 +32,10 @@ type ProviderRow struct {
 	PayFrequency     model.PayFrequency
 }
 
-// EstimatedDeduction returns the current deduction plus the request's estimated change.
+// EstimatedDeduction returns the deduction after an approval. It starts from the current budget, not PreviousAnnual,
+// because an import may already have brought the new budget and its deduction.
 func (r ProviderRow) EstimatedDeduction() money.Amount {
-	return applyDelta(r.CurrentDeduction, r.EstDeductionDelta)
+	return applyDelta(r.CurrentDeduction, calculateDelta(r.CurrentAnnual, r.NewAnnual, r.PayFrequency))
 }
 
 var (

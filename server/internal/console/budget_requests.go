@@ -7,6 +7,7 @@ import (
 	"novalane/server/internal/budgetrequest"
 	"novalane/server/internal/feed/cell"
 	"novalane/server/internal/model"
+	"novalane/server/internal/money"
 	"novalane/server/internal/paging"
 )
 
@@ -59,7 +60,9 @@ func showBudgetRequests(r *request) (err error) {
 		if page.Review, err = r.loadRequestReview(*page.Queue.OpenID); err != nil {
 			return err
 		}
-		r.form.setDefaults(map[string]string{"next_deduction_amount": page.Review.EstimatedDeduction().String()})
+		r.form.setDefaults(map[string]string{
+			"next_deduction_amount": page.Review.EstimatedDeduction().String(), "expected_deduction": page.Review.CurrentDeduction.String(),
+		})
 	}
 	return r.renderPage("budget_requests", page)
 }
@@ -89,10 +92,17 @@ func decideBudgetRequest(r *request) error {
 			return r.showRefusal(err, showBudgetRequests)
 		}
 		decision.NextDeductionAmount = &deduction
+		if expected, err := money.Parse(r.form.Get("expected_deduction")); err == nil {
+			decision.ExpectedDeduction = &expected
+		}
 	}
 	row, err := r.BudgetRequests.Decide(r.ctx, r.provider, r.staff.Actor(), r.getID("request"), decision)
 	if apperror.HasCode(err, "request_state_conflict") {
 		err = newAlreadyDecidedError("request", string(row.State))
+	}
+	if apperror.HasCode(err, "stale_deduction") {
+		// An empty form is filled with the new estimate.
+		r.form = newForm()
 	}
 	if err != nil {
 		return r.showRefusal(err, showBudgetRequests)

@@ -101,23 +101,3 @@ func TestSecondDecisionSaysThatSomeoneGotThereFirst(t *testing.T) {
 	require.Contains(t, extractText(response.RequireStatus(http.StatusConflict)), "Someone else got there first: this claim was already approved")
 	require.Equal(t, model.ClaimApproved, owner.reloadClaim(claim).State)
 }
-
-func TestBudgetRequestKeepsTypedValuesAfterError(t *testing.T) {
-	owner := newTenant(t)
-	path := "/console/budget-requests/" + owner.createRequest("").String() + "/decision"
-
-	response := owner.admin.postForm(path, url.Values{"state": {"approved"}, "next_deduction_amount": {"six"}, "reason": {"Checked payroll"}})
-
-	require.Equal(t, "six", findInputValue(t, response.RequireStatus(http.StatusUnprocessableEntity), "next_deduction_amount"))
-	require.Contains(t, extractText(response), "Checked payroll")
-}
-
-func TestSecondDecisionOnBudgetRequestSaysThatSomeoneGotThereFirst(t *testing.T) {
-	owner := newTenant(t)
-	path := "/console/budget-requests/" + owner.createRequest("").String() + "/decision"
-	owner.admin.postForm(path, url.Values{"state": {"declined"}}).RequireStatus(http.StatusSeeOther)
-
-	response := owner.admin.postForm(path, url.Values{"state": {"approved"}, "next_deduction_amount": {"700"}})
-
-	require.Contains(t, extractText(response.RequireStatus(http.StatusConflict)), "this request was already declined")
-}

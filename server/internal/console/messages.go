@@ -25,6 +25,7 @@ var messagesByCode = map[string]string{
 	"last_admin":             "There must always be an admin. Make someone else an admin first.",
 	"stale_feed_key":         "The key has already been replaced, and can't be shown again. Replace it once more if you didn't copy it.",
 	"stale_form":             "Not saved: this changed after you opened the form.",
+	"stale_deduction":        "Not saved: the driver's deduction changed after you opened this request. Check the new estimate.",
 	"import_in_progress":     "An import is running. Try again when it has finished.",
 	"import_state_conflict":  "This import has already been confirmed or discarded.",
 	"reason_required":        "Give a reason. The driver will see it.",

@@ -112,6 +112,7 @@
 <form class="stack" method="post" action="{{.KeepQuery (printf "/console/budget-requests/%s/decision" $request.ID)}}">
   {{/* Enter in the deduction field presses a form's first button, which must not be Decline. */}}
   <button hidden name="state" value="approved"></button>
+  <input type="hidden" name="expected_deduction" value="{{.Form.Get "expected_deduction"}}">
   {{template "text-field" dict "Form" .Form "Name" "next_deduction_amount" "Label" (printf "New %s deduction, $" $request.PayFrequency) "InputMode" "decimal" "Hint" (printf "Now %s. We've filled in the estimate, before tax effects." $request.CurrentDeduction.FormatCurrency)}}
   {{template "reason-field" dict "Form" .Form "Label" "Reason for declining (optional)" "ButtonID" "decline"}}
   <div class="button-pair">
