@@ -43,8 +43,17 @@ func (f fixture) uploadAndRead() api.Upload {
 	return apitest.Decode[api.Upload](f.postMedia(apitest.GenerateJPEG(f.T)), http.StatusCreated)
 }
 
+// untimedReader drops the deadline of 8 s, which the race detector can exceed on a busy machine.
+type untimedReader struct{ receipt.Reader }
+
+func (r untimedReader) Read(ctx context.Context, jpeg []byte) (receipt.Result, error) {
+	return r.Reader.Read(context.WithoutCancel(ctx), jpeg)
+}
+
 func TestUploadReadsReceiptWithTesseract(t *testing.T) {
-	f := newFixture(t)
+	f := newFixture(t, func(_ *config.Server, adapters *bootstrap.Adapters) {
+		adapters.ReceiptReader = untimedReader{adapters.ReceiptReader}
+	})
 	photo, err := os.ReadFile("../receipt/testdata/fuel-82.40.jpg")
 	require.NoError(t, err)
 
