@@ -26,6 +26,15 @@ async function createAndroidChannel() {
   });
 }
 
+/**
+ * Android pauses the app for a request even when the permission is already granted. The app
+ * registers on each return to the foreground, so an unconditional request would never stop.
+ */
+async function ensurePermission() {
+  if ((await Notifications.getPermissionsAsync()).granted) return true;
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
 export const pushGateway = {
   /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} 'undetermined' if it can be asked for. */
   getPermission: async () => getStatus(await Notifications.getPermissionsAsync()),
@@ -34,8 +43,8 @@ export const pushGateway = {
   async register() {
     // Android 13 shows its permission prompt only once a channel exists.
     await createAndroidChannel();
-    const { granted } = await Notifications.requestPermissionsAsync();
-    return granted ? (await Notifications.getDevicePushTokenAsync()).data : null;
+    const isGranted = await ensurePermission();
+    return isGranted ? (await Notifications.getDevicePushTokenAsync()).data : null;
   },
 
   /**

@@ -19,7 +19,10 @@ jest.mock('expo-notifications', () => ({
 const DATA = { target_type: 'claim', target_id: 'claim-1' };
 const NOTIFICATION = { request: { content: { data: DATA } } };
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+});
 
 test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
@@ -39,6 +42,13 @@ test('register returns null when permission is refused', async () => {
   Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
 
   expect(await pushGateway.register()).toBeNull();
+});
+
+test('register does not request a permission that is already granted', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
+
+  expect(await pushGateway.register()).toBe('device-token');
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('register creates the channel on Android only', async () => {

@@ -10,12 +10,12 @@ import useOpenNotification from './useOpenNotification';
 
 /** Sends the push token on each return to the app, which covers a failed send and a new token. */
 function useDeviceRegistration(permission) {
-  const isActive = useNetworkStore((state) => state.isOnline && state.isForeground);
+  const canRegister = useNetworkStore((state) => state.isOnline && state.isForeground);
   const { mutate: registerDevice } = useRegisterDeviceMutation();
 
   useEffect(() => {
-    if (permission === 'granted' && isActive) registerDevice();
-  }, [permission, isActive, registerDevice]);
+    if (permission === 'granted' && canRegister) registerDevice();
+  }, [permission, canRegister, registerDevice]);
 }
 
 /** Opens the screen of a tapped notification. While the app is locked, the tap waits for the unlock. */
