@@ -2,6 +2,7 @@ import { getAdapters } from '../adapters/registry';
 import { QueueError } from '../stores/queue.store';
 import { api, ApiError } from './api';
 import { uploadPhoto } from './claims.service';
+import { cacheAcceptedClaim, cacheAcceptedReading } from './listCache';
 import { removeItem, updateItem } from './queue.service';
 import { invalidateTopics } from './queryClient';
 
@@ -56,14 +57,16 @@ function isRefusal(error) {
 export async function deliverItem(item, { driverId, signal }) {
   const isReading = item.kind === 'reading';
   const sendItem = isReading ? sendReading : sendClaim;
+  const cacheRecord = isReading ? cacheAcceptedReading : cacheAcceptedClaim;
+  let response;
   try {
-    await sendItem(item, { driverId, signal });
+    response = await sendItem(item, { driverId, signal });
   } catch (error) {
     if (!isRefusal(error)) throw error;
     await updateItem(driverId, item.id, { refusalCode: error.code });
     return;
   }
-  // The list is refetched first, so that the item never leaves the screen.
+  if (!signal.aborted) cacheRecord(response.data, item.leaseId);
   await invalidateTopics(isReading ? 'readings' : 'claims');
   await removeItem(driverId, item);
 }

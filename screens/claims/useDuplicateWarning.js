@@ -1,7 +1,9 @@
-import { useDuplicatesQuery } from '../../services/claims.service';
+import { useClaimsQuery, useDuplicatesQuery } from '../../services/claims.service';
 import { useQueuedClaims } from '../../services/queue.service';
 import { formatShortDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
+
+const ACTIVE_STATES = ['submitted', 'approved', 'reimbursed'];
 
 /** @param {import('../../services/api-types').components['schemas']['Duplicate']} duplicate */
 function describeDuplicate({ kind, amount, date }) {
@@ -14,12 +16,18 @@ function describeDuplicate({ kind, amount, date }) {
 /** Returns a sentence on what the claim in the form may duplicate, or null. */
 export default function useDuplicateWarning({ claimId, ...claim }) {
   const knownDuplicates = useDuplicatesQuery(claim).data?.items ?? [];
-  // The server cannot see the claims that are still in the queue.
-  const queuedDuplicates = useQueuedClaims()
-    .filter(({ body }) => body.amount === claim.amount && body.receipt_date === claim.receiptDate)
-    .map(({ id, preview }) => ({ ...preview, claim_id: id, date: preview.receipt_date }));
+  // The server cannot see the claims that are still in the queue, and offline it cannot be asked.
+  const queuedClaims = useQueuedClaims()
+    .filter(({ kind }) => kind === 'receipt')
+    .map(({ id, body }) => ({ ...body, id }));
+  const sentClaims = (useClaimsQuery().data?.items ?? []).filter(
+    ({ kind, state }) => kind === 'receipt' && ACTIVE_STATES.includes(state),
+  );
+  const localDuplicates = [...queuedClaims, ...sentClaims]
+    .filter((other) => other.amount === claim.amount && other.receipt_date === claim.receiptDate)
+    .map(({ id, amount, receipt_date: date }) => ({ claim_id: id, amount, date }));
 
-  const duplicate = [...knownDuplicates, ...queuedDuplicates].find(
+  const duplicate = [...knownDuplicates, ...localDuplicates].find(
     (match) => match.claim_id !== claimId,
   );
   return duplicate ? describeDuplicate(duplicate) : null;

@@ -17,12 +17,15 @@ import {
   createReceiptUri,
   enterClaim,
   enterReading,
+  fillClaim,
   findClaimRow,
   launchOnClaims,
   listServerClaims,
   readSavedQueue,
+  startClaim,
   submitForm,
   takePhoto,
+  waitUntilIdle,
   waitUntilQueueIsEmpty,
 } from '../support/claims';
 
@@ -109,6 +112,62 @@ test.each(['/media', '/claims'])(
     await expectOneClaimWithOneEvent(driver, phone);
   },
 );
+
+describe('when the connection drops just after the server accepts', () => {
+  function disconnectAfterPost(phone, path) {
+    phone.network.intercept((config, send) => {
+      // Every read fails, so only the reply can put the record in the list.
+      if (config.method === 'get') return Promise.reject(createNetworkError(config));
+      return config.url === path ? send().finally(() => phone.network.setOnline(false)) : send();
+    });
+  }
+
+  async function submitClaimAndDisconnect() {
+    const { driver, phone } = await launchOffline();
+    await enterClaim({ amount: '18.00' });
+    disconnectAfterPost(phone, '/claims');
+    await setOnline(phone, true);
+    await waitUntilQueueIsEmpty(phone, driver);
+  }
+
+  test('a claim, it stays in the list as Submitted', async () => {
+    await submitClaimAndDisconnect();
+
+    expect(await findClaimRow('$18.00', 'Submitted')).toBeOnTheScreen();
+  });
+
+  test('a claim, its detail opens', async () => {
+    await submitClaimAndDisconnect();
+
+    await pressButton('$18.00');
+
+    expect(await screen.findByTestId('claim-timeline')).toHaveTextContent(/^.?Submitted/);
+  });
+
+  test('a claim, entering it again gets the duplicate warning', async () => {
+    await submitClaimAndDisconnect();
+
+    await startClaim();
+    await fillClaim({ amount: '18.00' });
+
+    expect(await screen.findByText(/^You already have a claim for \$18\.00/)).toBeOnTheScreen();
+  });
+
+  test('a reading, it stays in the list', async () => {
+    const { driver, phone } = await launchOnClaims();
+    await openTab('Kilometres');
+    await waitUntilIdle();
+    await setOnline(phone, false);
+    await enterReading('20000');
+    await screen.findByText('Queued');
+    disconnectAfterPost(phone, '/readings');
+
+    await setOnline(phone, true);
+    await waitUntilQueueIsEmpty(phone, driver);
+
+    expect(await screen.findByText('20,000 km')).toBeOnTheScreen();
+  });
+});
 
 test('a retry of the claim does not upload its photo again', async () => {
   const { driver, phone } = await launchOffline();
