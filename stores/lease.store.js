@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { create } from 'zustand';
 
 import { getAdapters } from '../adapters/registry';
@@ -6,12 +7,17 @@ import { getDriverId } from './session.store';
 
 const useLeaseStore = create(() => ({ selectedLeaseId: null }));
 
+/** Holds the {leaseId} that overrides the selection within a stack screen. See LeaseScope. */
+export const LeaseScopeContext = createContext(null);
+
 /** Returns the lease that the driver switched to, or null for the server's default lease. */
 export function useSelectedLeaseId() {
-  return useLeaseStore((state) => state.selectedLeaseId);
+  const scope = useContext(LeaseScopeContext);
+  return useLeaseStore((state) => (scope ? scope.leaseId : state.selectedLeaseId));
 }
 
 export async function selectLease(leaseId) {
+  if (leaseId === useLeaseStore.getState().selectedLeaseId) return;
   useLeaseStore.setState({ selectedLeaseId: leaseId });
   await getAdapters().storage.setItem(getSelectedLeaseKey(getDriverId()), leaseId ?? '');
 }

@@ -6,10 +6,13 @@ import { ToastHost } from '../../components/Toasts';
 import { navigationTheme } from '../../styles/theme';
 import ClaimDraftHandler from '../claims/ClaimDraftHandler';
 import PushHandler from '../notifications/PushHandler';
+import LeaseScope from './LeaseScope';
 import { stackRoutes } from './routes';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+
+const renderInLeaseScope = ({ children }) => <LeaseScope>{children}</LeaseScope>;
 
 /** The signed-in app: the tabs, inside a stack of detail screens. */
 export default function MainNavigator() {
@@ -24,9 +27,11 @@ export default function MainNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {stackRoutes.map(({ name, component, options }) => (
-          <Stack.Screen key={name} name={name} component={component} options={options} />
-        ))}
+        <Stack.Group screenLayout={renderInLeaseScope}>
+          {stackRoutes.map(({ name, component, options }) => (
+            <Stack.Screen key={name} name={name} component={component} options={options} />
+          ))}
+        </Stack.Group>
       </Stack.Navigator>
       {isReady && <PushHandler navigation={navigationRef} />}
       {isReady && <ClaimDraftHandler navigation={navigationRef} />}

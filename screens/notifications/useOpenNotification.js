@@ -1,16 +1,20 @@
-import { useLeaseQuery } from '../../services/lease.service';
+import { StackActions } from '@react-navigation/native';
+
+import { useLeaseQuery, useLeasesQuery } from '../../services/lease.service';
 import { useMarkReadMutation } from '../../services/notification.service';
 import { selectLease } from '../../stores/lease.store';
 
 function navigateToTarget(navigation, targetType, targetId) {
   const openTab = (screen) => navigation.navigate('Tabs', { screen }, { pop: true });
+  // A new screen every time, because the one on top may belong to another lease.
+  const openScreen = (name, params) => navigation.dispatch(StackActions.push(name, params));
   switch (targetType) {
     case 'claim':
-      return navigation.navigate('ClaimDetail', { claimId: targetId });
+      return openScreen('ClaimDetail', { claimId: targetId });
     case 'category':
-      return navigation.navigate('CategoryDetail', { categoryId: targetId });
+      return openScreen('CategoryDetail', { categoryId: targetId });
     case 'end_of_lease':
-      return navigation.navigate('EndOfLease');
+      return openScreen('EndOfLease');
     case 'kilometres':
       return openTab('Kilometres');
     default:
@@ -21,11 +25,15 @@ function navigateToTarget(navigation, targetType, targetId) {
 /** Returns the function that marks a notification read, switches to its lease and opens its target. */
 export default function useOpenNotification(navigation) {
   const currentLeaseId = useLeaseQuery().data?.id;
+  const defaultLeaseId = useLeasesQuery().data?.items[0]?.id;
   const markRead = useMarkReadMutation();
 
   return function openNotification({ id, lease_id: leaseId, target_type, target_id }) {
     if (id) markRead.mutate({ ids: [id] });
-    if (leaseId && leaseId !== currentLeaseId) selectLease(leaseId);
+    if (leaseId && leaseId !== currentLeaseId) {
+      // The default lease is cached without an ID.
+      selectLease(leaseId === defaultLeaseId ? null : leaseId);
+    }
     navigateToTarget(navigation, target_type, target_id);
   };
 }

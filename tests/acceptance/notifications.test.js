@@ -13,6 +13,13 @@ import {
   setOnline,
   waitUntilLive,
 } from '../support';
+import {
+  fillClaim,
+  findClaimRow,
+  listServerClaims,
+  startClaim,
+  submitForm,
+} from '../support/claims';
 
 const BANNER_TITLE = 'Notifications are off on this phone';
 const PROMPT_TITLE = 'Stay ahead of your lease';
@@ -151,7 +158,7 @@ describe('tapping a notification', () => {
     expect(await screen.findByText(/The receipt is cut off/)).toBeOnTheScreen();
   });
 
-  test('about another lease switches to that lease', async () => {
+  async function receiveAlertForSecondLease() {
     const driver = await backend.createDriver();
     const { driver_ref, email } = driver.leaseRow;
     const phone = await renderRegisteredApp(driver);
@@ -165,12 +172,34 @@ describe('tapping a notification', () => {
       budgets: [FUEL_AT_RISK],
     });
     const [push] = await listDeliveredPushes(phone);
+    return { driver, phone, push };
+  }
 
+  async function openAlertAndGoBack(phone, push) {
     await act(async () => phone.pushGateway.emitTap(push.data));
     await screen.findByRole('heading', { name: 'Fuel' });
     await pressButton('Back');
+  }
+
+  test('about another lease switches to that lease', async () => {
+    const { phone, push } = await receiveAlertForSecondLease();
+
+    await openAlertAndGoBack(phone, push);
 
     expect(await screen.findByText('2024 Kia EV6')).toBeOnTheScreen();
+  });
+
+  test('about another lease leaves an open claim form with its values and its lease', async () => {
+    const { driver, phone, push } = await receiveAlertForSecondLease();
+    await openTab('Claims');
+    await startClaim();
+    await fillClaim({ amount: '18.00' });
+
+    await openAlertAndGoBack(phone, push);
+    await submitForm();
+
+    await findClaimRow('$18.00', 'Submitted');
+    expect(await listServerClaims(driver)).toMatchObject([{ amount: '18.00' }]);
   });
 });
 
