@@ -14,6 +14,7 @@ function handleConnectivityChange(isOnline) {
 }
 
 function handleAppStateChange(status) {
+  useNetworkStore.setState({ isActive: status === 'active' });
   // iOS reports 'inactive' for passing interruptions such as Face ID.
   if (status === 'inactive') return;
   const isForeground = status === 'active';
@@ -26,7 +27,7 @@ function handleAppStateChange(status) {
 export function startApp({ adapters, apiUrl, onReady }) {
   installAdapters(adapters);
   configureApi({ baseUrl: apiUrl, onUnauthorized: expireSession });
-  useNetworkStore.setState({ isForeground: true });
+  useNetworkStore.setState({ isForeground: true, isActive: true });
   focusManager.setFocused(true);
 
   const stopFunctions = [

@@ -122,6 +122,16 @@ describe('locking', () => {
     expect(screen.queryByText(VEHICLE)).toBeNull();
   });
 
+  test('an open dialog does not show in the app switcher', async () => {
+    const { phone } = await renderUnlockedApp();
+    await openTab('Settings');
+    await pressButton('Sign out');
+
+    await act(async () => phone.appState.setStatus('inactive'));
+
+    expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('an open dialog does not cover the lock', async () => {
     const { phone } = await renderUnlockedApp();
     await openTab('Settings');
