@@ -3,14 +3,15 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { getAdapters } from '../adapters/registry';
 import { getDriverId } from '../stores/session.store';
 import { api } from './api';
+import { downloadDocument } from './documents';
 import { useIsFeatureOffered } from './lease.service';
 import { useApiQuery, useLeaseParams, usePagedApiQuery } from './queries';
 import { invalidateTopics } from './queryClient';
 
 /** @typedef {import('./api-types').components['schemas']} Schemas */
 
-// Long enough to move 3 MB over a weak mobile connection.
-const PHOTO_TRANSFER_TIMEOUT_MS = 120_000;
+// Long enough to send 3 MB over a weak mobile connection.
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 /**
  * @param {Schemas['ClaimState']} [state] Every state when absent.
@@ -37,12 +38,8 @@ async function downloadClaimPhoto(claimId, signal) {
   const savedUri = await documentFiles.findUri(driverId, fileName);
   if (savedUri) return savedUri;
 
-  const { data } = await api.get(`/claims/${claimId}/image`, {
-    responseType: 'arraybuffer',
-    timeout: PHOTO_TRANSFER_TIMEOUT_MS,
-    signal,
-  });
-  return documentFiles.save(driverId, fileName, new Uint8Array(data));
+  const bytes = await downloadDocument(`/claims/${claimId}/image`, { signal });
+  return documentFiles.save(driverId, fileName, bytes);
 }
 
 /** `data` is the URI of a local copy of the claim's photo, which is downloaded once. */
@@ -87,7 +84,7 @@ export async function uploadPhoto(uri, { leaseId, shouldReadReceipt, signal }) {
     params: { lease_id: leaseId, ocr: shouldReadReceipt },
     // Android refuses a FormData body under the URL-encoded type that axios would otherwise set.
     headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: PHOTO_TRANSFER_TIMEOUT_MS,
+    timeout: UPLOAD_TIMEOUT_MS,
     signal,
   });
   return response.data;
