@@ -51,17 +51,22 @@ func CreateTemporary(ctx context.Context) (Database, error) {
 }
 
 // Drop closes the database's connections and drops it.
+// WITH (FORCE) would fail for a role that is not a superuser whenever autovacuum is connected.
 func (d Database) Drop(ctx context.Context) error {
-	return execute(ctx, "DROP DATABASE "+pgx.Identifier{d.name}.Sanitize()+" WITH (FORCE)")
+	err := execute(ctx, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND backend_type = 'client backend'", d.name)
+	if err != nil {
+		return err
+	}
+	return execute(ctx, "DROP DATABASE "+pgx.Identifier{d.name}.Sanitize())
 }
 
 func getServerURL() string { return cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL) }
 
-func execute(ctx context.Context, statement string) error {
+func execute(ctx context.Context, statement string, arguments ...any) error {
 	connection, err := pgx.Connect(ctx, getServerURL())
 	if err != nil {
 		return err
 	}
-	_, err = connection.Exec(ctx, statement)
+	_, err = connection.Exec(ctx, statement, arguments...)
 	return errors.Join(err, connection.Close(ctx))
 }
