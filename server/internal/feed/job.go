@@ -64,6 +64,7 @@ func (s *Service) execute(ctx context.Context, job *job, file *os.File) (model.I
 
 // applyRows goes on after a refused row, so that one reply lists up to maxRowErrorCount of them.
 func (j *job) applyRows(changes *changeSet, staged *stagedRows) error {
+	j.processedRowCount.Store(0)
 	importer := definitions[j.Kind].newImporter(changes)
 	var batchCount uint
 	err := staged.readBatches(func(batch []tabular.Row) error {

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"novalane/server/internal/apperror"
+	"novalane/server/internal/database"
 )
 
 const (
@@ -21,11 +22,11 @@ const (
 var errProviderLocked = apperror.Conflict("import_in_progress", "another import is running for this provider; try again when it has finished")
 
 // runLocked runs apply in a transaction that holds the provider's import lock, across instances.
-// It polls for the lock, so that a waiting import holds no connection of the pool.
+// It polls for the lock, so that a waiting import holds no connection of the pool. A deadlock runs apply again.
 func (s *Service) runLocked(ctx context.Context, providerID uuid.UUID, timeout time.Duration, apply func(tx *gorm.DB) error) error {
 	deadline := time.After(timeout)
 	for {
-		err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		err := database.RunWithDeadlockRetry(s.DB.WithContext(ctx), func(tx *gorm.DB) error {
 			var isLocked bool
 			err := tx.Raw("SELECT pg_try_advisory_xact_lock(hashtextextended(?, 0))", "import "+providerID.String()).Scan(&isLocked).Error
 			if err != nil {
