@@ -55,6 +55,10 @@ func (i *transactionImporter) linkClaim(batch *transactionBatch, r *row, transac
 		batch.adoptReference(claimID, *transaction.TransactionRef)
 	case paid.State != model.ClaimApproved:
 		r.refuse("claim_id", "claim %s is %s; only an approved claim can be paid", claimID, paid.State)
+	case !transaction.Amount.IsPositive():
+		r.refuse("amount", "%s cannot pay a claim; a payment is above 0", transaction.Amount)
+	case transaction.Date.After(i.today):
+		r.refuse("date", "%s is in the future; send a claim's payment once it has been made", transaction.Date)
 	default:
 		transaction.ClaimID, transaction.Source = &claimID, model.SourceClaim
 		batch.payments = append(batch.payments, claim.Payment{ClaimID: claimID, PaidOn: transaction.Date})

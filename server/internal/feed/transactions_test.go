@@ -130,3 +130,16 @@ func TestUnpayableClaimIsRefused(t *testing.T) {
 	}, actual)
 	require.Equal(t, model.ClaimApproved, takeRow[model.Claim](f, "id = ?", approved.ID).State)
 }
+
+func TestRefundOrScheduledPaymentDoesNotReimburseClaim(t *testing.T) {
+	f, fuel := newFuelFixture(t)
+
+	actual := f.mustRefuse(model.ImportTransactions, claimTransactionHeader,
+		"T-1,L-1,Fuel,2027-01-10,-82.40,"+f.createApprovedClaim(fuel).ID.String(),
+		"T-2,L-1,Fuel,2027-01-12,82.40,"+f.createApprovedClaim(fuel).ID.String())
+
+	require.Equal(t, []string{
+		"2 amount: -82.40 cannot pay a claim; a payment is above 0",
+		"3 date: 2027-01-12 is in the future; send a claim's payment once it has been made",
+	}, actual)
+}
