@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -7,6 +7,8 @@ const MAX_PHOTO_BYTES = 3 * 1024 * 1024;
 const MAX_PIXEL_COUNT = 5_000_000;
 const JPEG_QUALITIES = [0.85, 0.6, 0.35];
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
+// The picker and the manipulator write their results to these cache directories on both platforms.
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 async function saveWithinLimit(image) {
   for (const compress of JPEG_QUALITIES) {
@@ -42,7 +44,7 @@ async function convertPickerResult(result) {
   return { status: 'picked', uri: await createJpeg(result.assets[0].uri) };
 }
 
-/** Each method resolves to {status: 'picked', uri}, {status: 'cancelled'} or {status: 'denied'}. */
+/** Each method that gets a photo resolves to {status: 'picked', uri}, {status: 'cancelled'} or {status: 'denied'}. */
 export const camera = {
   async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
@@ -58,5 +60,13 @@ export const camera = {
   /** Recovers the photo when Android killed the app while the camera or picker was open. */
   async getPendingPhoto() {
     return convertPickerResult(await ImagePicker.getPendingResultAsync());
+  },
+
+  /** Deletes the app's temporary copy of every photo that was taken or picked. */
+  async deleteCachedPhotos() {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

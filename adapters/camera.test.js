@@ -4,8 +4,15 @@ import * as ImagePicker from 'expo-image-picker';
 import { camera } from './camera';
 
 const mockFileSizes = new Map();
+const mockDirectories = new Set();
 
 jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  Directory: function Directory(...segments) {
+    const uri = segments.join('/');
+    this.exists = mockDirectories.has(uri);
+    this.delete = () => mockDirectories.delete(uri);
+  },
   File: function File(uri) {
     this.size = mockFileSizes.get(uri) ?? 500_000;
   },
@@ -133,3 +140,13 @@ test.each([null, CANCELED_RESULT, { code: 'ERR_FAILED_TO_READ', message: 'Failed
     expect(await camera.getPendingPhoto()).toEqual({ status: 'cancelled' });
   },
 );
+
+test('deleting the cached photos leaves the rest of the cache', async () => {
+  ['ImagePicker', 'ImageManipulator', 'fonts'].forEach((name) =>
+    mockDirectories.add(`file:///cache/${name}`),
+  );
+
+  await camera.deleteCachedPhotos();
+
+  expect([...mockDirectories]).toEqual(['file:///cache/fonts']);
+});

@@ -36,5 +36,6 @@ export async function deleteDownloadedData(driverId) {
 /** Deletes what has not reached the server. Runs only when the driver chooses to sign out. */
 export async function deleteUnsentData(driverId) {
   await Promise.all([deleteQueue(driverId), deleteClaimDraft(driverId)]);
-  await getAdapters().photoFiles.deleteAll(driverId);
+  const { camera, photoFiles } = getAdapters();
+  await Promise.all([photoFiles.deleteAll(driverId), camera.deleteCachedPhotos()]);
 }

@@ -14,6 +14,7 @@ export function createFakeCamera({ createPhotoUri }) {
       camera.pendingPhotoUri = null;
       return uri ? { status: 'picked', uri } : { status: 'cancelled' };
     },
+    async deleteCachedPhotos() {},
     status: 'picked',
     photoUri: null,
     pendingPhotoUri: null,

@@ -64,6 +64,15 @@ test('signing out deletes the cache and the saved documents', async () => {
   expect(phone.documentFiles.listPaths()).toEqual([]);
 });
 
+test("signing out deletes the camera's temporary photos", async () => {
+  const { phone } = await renderSignedInApp();
+  const deleteCachedPhotos = jest.spyOn(phone.camera, 'deleteCachedPhotos');
+
+  await signOut();
+
+  await waitFor(() => expect(deleteCachedPhotos).toHaveBeenCalled());
+});
+
 test('a sign-out made offline is revoked on reconnect, even after a relaunch', async () => {
   const { driver, phone } = await renderSignedInApp();
   await setOnline(phone, false);
