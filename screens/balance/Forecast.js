@@ -10,12 +10,14 @@ import { SkeletonCard } from '../../components/Skeleton';
 import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useIsFeatureOffered } from '../../services/lease.service';
+import { useIsBalanceHidden } from '../../stores/balanceVisibility.store';
 import { spacing } from '../../styles/theme';
 import { formatWholeDollars } from '../../utils/money';
 import { describeForecast, UNAVAILABLE_MESSAGES } from './forecastText';
 
 function ForecastCard({ forecast }) {
-  const { title, message } = describeForecast(forecast);
+  const isBalanceHidden = useIsBalanceHidden();
+  const { title, message } = describeForecast(forecast, { isBalanceHidden });
   const mayRunOut = forecast.depletion_date !== null;
   const points = forecast.points.map(({ date, amount }) => ({ date, value: Number(amount) }));
   const zeroPoints = [points[0].date, forecast.end_date].map((date) => ({ date, value: 0 }));

@@ -10,19 +10,21 @@ export const UNAVAILABLE_MESSAGES = {
   lease_ended: "This lease has ended, so there's nothing left to forecast.",
 };
 
-function describeEnding({ end_balance: endBalance, end_date: endDate }) {
-  const amount = formatWholeDollars(endBalance.replace('-', ''));
+function describeEnding({ end_balance: endBalance, end_date: endDate }, amountText) {
   const atEnd = `when your lease ends in ${formatMonthYear(endDate)}`;
   return convertToCents(endBalance) < 0
-    ? `You'd be about ${amount} short ${atEnd}.`
-    : `It should recover to about ${amount} ${atEnd}.`;
+    ? `You'd be ${amountText ? `${amountText} short` : 'short'} ${atEnd}.`
+    : `It should ${amountText ? `recover to ${amountText}` : 'recover'} ${atEnd}.`;
 }
 
-/** Returns the {title, message} of a forecast that is available. */
-export function describeForecast(forecast) {
+/** Returns the {title, message} of a forecast that is available, with no amount if `isBalanceHidden`. */
+export function describeForecast(forecast, { isBalanceHidden = false } = {}) {
+  const amountText = isBalanceHidden
+    ? null
+    : `about ${formatWholeDollars(forecast.end_balance.replace('-', ''))}`;
   if (forecast.depletion_date === null) {
     return {
-      title: `You're on track to finish about ${formatWholeDollars(forecast.end_balance)} ahead`,
+      title: `You're on track to finish ${amountText ? `${amountText} ahead` : 'ahead'}`,
       message: `Your lease ends in ${formatMonthYear(forecast.end_date)}.`,
     };
   }
@@ -32,6 +34,6 @@ export function describeForecast(forecast) {
     title: isBelowZero
       ? "Your balance doesn't cover your costs so far"
       : `Your balance may run out around ${month}`,
-    message: describeEnding(forecast),
+    message: describeEnding(forecast, amountText),
   };
 }

@@ -35,6 +35,16 @@ describe('the forecast', () => {
     ).toBeOnTheScreen();
   });
 
+  test('has no amount while the balance is hidden', async () => {
+    await openForecast({ spent: '780.00' });
+
+    await pressButton('Hide balance');
+
+    expect(
+      await screen.findByText("You'd be short when your lease ends in Jan 2028."),
+    ).toBeOnTheScreen();
+  });
+
   test('a projection under budget finishes ahead', async () => {
     await openForecast({ spent: '400.00' });
 

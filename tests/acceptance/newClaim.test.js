@@ -5,6 +5,7 @@ import {
   backend,
   getRelativeDate,
   leaveApp,
+  openTab,
   pickDate,
   pressButton,
   relaunchApp,
@@ -73,6 +74,17 @@ describe('the form', () => {
     expect(
       screen.getByText('Leaves $1,997.60 in Fuel this lease year. Your balance would be $917.60.'),
     ).toBeOnTheScreen();
+  });
+
+  test('leaves out a balance that the driver has hidden', async () => {
+    await launchOnClaims({ balance: { available: '1000.00' }, budgets: [{ spent_ytd: '520.00' }] });
+    await openTab('Home');
+    await pressButton('Hide balance');
+
+    await pressButton('Claim a receipt');
+    await fillClaim({ amount: '82.40' });
+
+    expect(screen.getByText('Leaves $1,997.60 in Fuel this lease year.')).toBeOnTheScreen();
   });
 
   test('accepts a claim above the balance, and says that payment may wait', async () => {
