@@ -12,14 +12,19 @@ import { spacing } from '../../styles/theme';
 import { formatWholeDollars } from '../../utils/money';
 import { RISK_LABEL, splitRemaining } from './budgetText';
 
-export default function BudgetRow({ budget, onPress }) {
-  const { name, over_budget_risk: isAtRisk } = budget;
+/** A closed lease spends no more, so its row has no projection, risk or pace. */
+export default function BudgetRow({ budget, isLeaseClosed, onPress }) {
+  const { name } = budget;
+  const isAtRisk = budget.over_budget_risk && !isLeaseClosed;
+  const hasPace = budget.cost_type === 'recurring' && !isLeaseClosed;
   const isStacked = useIsNarrow(STACKED_WIDTH);
   const tone = isAtRisk ? 'error' : 'primary';
   const { amount, isOver } = splitRemaining(budget.remaining);
   const remainingText = `${formatWholeDollars(amount)} ${isOver ? 'over' : 'left'}`;
   const spendText = `${formatWholeDollars(budget.spent_ytd)} of ${formatWholeDollars(budget.annual_budget)}`;
-  const projectionText = `Projected ${formatWholeDollars(budget.projected_annual_spend)}`;
+  const projectionText = isLeaseClosed
+    ? null
+    : `Projected ${formatWholeDollars(budget.projected_annual_spend)}`;
   const spokenParts = [
     name,
     isAtRisk && RISK_LABEL,
@@ -62,7 +67,7 @@ export default function BudgetRow({ budget, onPress }) {
         label={`${name} budget spent`}
         percent={budget.spent_percent}
         // A yearly bill has no pace to compare with the calendar.
-        markerPercent={budget.cost_type === 'annual' ? undefined : budget.year_elapsed_percent}
+        markerPercent={hasPace ? budget.year_elapsed_percent : undefined}
         color={tone}
       />
     </Touchable>

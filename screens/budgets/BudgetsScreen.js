@@ -6,6 +6,7 @@ import Screen from '../../components/Screen';
 import { SkeletonCard, SkeletonRows } from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useBudgetsQuery } from '../../services/budgets.service';
+import { useLeaseQuery } from '../../services/lease.service';
 import BudgetRow from './BudgetRow';
 import TotalsCard from './TotalsCard';
 
@@ -20,10 +21,11 @@ function BudgetsSkeleton() {
 
 export default function BudgetsScreen({ navigation }) {
   const budgetsQuery = useBudgetsQuery();
+  const isLeaseClosed = useLeaseQuery().data?.is_closed;
 
   function renderRow(budget) {
     const openDetail = () => navigation.navigate('CategoryDetail', { categoryId: budget.id });
-    return <BudgetRow budget={budget} onPress={openDetail} />;
+    return <BudgetRow budget={budget} isLeaseClosed={isLeaseClosed} onPress={openDetail} />;
   }
 
   return (
@@ -31,10 +33,15 @@ export default function BudgetsScreen({ navigation }) {
       <QueryState query={budgetsQuery} skeleton={<BudgetsSkeleton />}>
         {(budgetList) => (
           <CardList
-            header={budgetList.items.length > 0 ? <TotalsCard budgetList={budgetList} /> : null}
+            header={
+              budgetList.items.length > 0 ? (
+                <TotalsCard budgetList={budgetList} isLeaseClosed={isLeaseClosed} />
+              ) : null
+            }
             sections={[{ key: 'budgets', data: budgetList.items }]}
             renderRow={renderRow}
             footer={
+              !isLeaseClosed &&
               budgetList.items.some((budget) => budget.cost_type === 'recurring') && (
                 <Text variant="caption" color="textSecondary">
                   The white mark shows how far through the year you are.

@@ -23,8 +23,8 @@ function createStraightLine(budget) {
   ];
 }
 
-function SpendChart({ budget }) {
-  const color = budget.over_budget_risk ? 'error' : 'primary';
+function SpendChart({ budget, isAtRisk, hasProjection }) {
+  const color = isAtRisk ? 'error' : 'primary';
   const budgetText = formatWholeDollars(budget.annual_budget);
   const spendPoints = (budget.points ?? createStraightLine(budget)).map(({ date, amount }) => ({
     date,
@@ -36,14 +36,14 @@ function SpendChart({ budget }) {
   }));
   const yearEndPoint = { date: budget.year_end, value: Number(budget.projected_annual_spend) };
   const projectionPoints =
-    budget.cost_type === 'recurring' ? [spendPoints.at(-1), yearEndPoint] : [];
+    hasProjection && budget.cost_type === 'recurring' ? [spendPoints.at(-1), yearEndPoint] : [];
   const isSteep = yearEndPoint.value > STEEP_PROJECTION_RATIO * Number(budget.annual_budget);
 
   return (
     <LineChart
       summary={
         `Chart of this lease year: ${formatWholeDollars(budget.spent_ytd)} spent so far, ` +
-        `heading for ${formatWholeDollars(budget.projected_annual_spend)} ` +
+        (hasProjection ? `heading for ${formatWholeDollars(budget.projected_annual_spend)} ` : '') +
         `against a budget of ${budgetText}.`
       }
       startDate={budget.year_start}
@@ -63,8 +63,8 @@ function SpendChart({ budget }) {
   );
 }
 
-export default function CategoryCard({ budget }) {
-  const isAtRisk = budget.over_budget_risk;
+export default function CategoryCard({ budget, isLeaseClosed }) {
+  const isAtRisk = budget.over_budget_risk && !isLeaseClosed;
   const isCompact = useIsNarrow(COMPACT_WIDTH);
   return (
     <Card isAccent style={styles.card}>
@@ -72,17 +72,23 @@ export default function CategoryCard({ budget }) {
         <Figure {...describeRemaining(budget.remaining)} variant="title" />
         {isAtRisk && <Chip tone="error" icon="trending-up" label={RISK_LABEL} />}
       </SplitRow>
-      <SpendChart budget={budget} />
+      <SpendChart budget={budget} isAtRisk={isAtRisk} hasProjection={!isLeaseClosed} />
       <Divider />
       <SplitRow>
         <Figure label="Spent" value={formatWholeDollars(budget.spent_ytd)} />
-        <Figure label="Budget" value={formatWholeDollars(budget.annual_budget)} />
         <Figure
-          label="Projected"
-          value={formatWholeDollars(budget.projected_annual_spend)}
-          color={isAtRisk ? 'error' : 'text'}
-          align={isCompact ? 'left' : 'right'}
+          label="Budget"
+          value={formatWholeDollars(budget.annual_budget)}
+          align={isLeaseClosed ? 'right' : 'left'}
         />
+        {!isLeaseClosed && (
+          <Figure
+            label="Projected"
+            value={formatWholeDollars(budget.projected_annual_spend)}
+            color={isAtRisk ? 'error' : 'text'}
+            align={isCompact ? 'left' : 'right'}
+          />
+        )}
       </SplitRow>
     </Card>
   );

@@ -44,7 +44,7 @@ function CategorySummary({ budget, isLeaseClosed }) {
   const asOfText = `Figures as of ${formatShortDate(budget.as_of)}.`;
   return (
     <>
-      <CategoryCard budget={budget} />
+      <CategoryCard budget={budget} isLeaseClosed={isLeaseClosed} />
       <Text variant="label" color="textSecondary">
         {isLeaseClosed ? asOfText : `${describeOutlook(budget)} ${asOfText}`}
       </Text>

@@ -9,14 +9,14 @@ import { formatWholeDollars } from '../../utils/money';
 import { describeRemaining } from './budgetText';
 import SpendDonut from './SpendDonut';
 
-function describeProgress({ items, totals }, separator) {
+function describeProgress({ items, totals }, { separator, isLeaseClosed }) {
   const spendText = `${formatWholeDollars(totals.spent_ytd)} of ${formatWholeDollars(totals.annual_budget)}`;
-  if (totals.elapsed_days === null) return spendText;
+  if (totals.elapsed_days === null || isLeaseClosed) return spendText;
   const yearLength = dayjs(items[0].year_end).diff(items[0].year_start, 'day');
   return `${spendText}${separator}day ${totals.elapsed_days} of ${yearLength}`;
 }
 
-export default function TotalsCard({ budgetList }) {
+export default function TotalsCard({ budgetList, isLeaseClosed }) {
   const isCompact = useIsNarrow(COMPACT_WIDTH);
   const isStacked = useIsNarrow(STACKED_WIDTH);
   const { remaining, spent_percent: spentPercent } = budgetList.totals;
@@ -31,7 +31,7 @@ export default function TotalsCard({ budgetList }) {
       <Figure
         {...describeRemaining(remaining)}
         variant={isCompact ? 'heading' : 'title'}
-        note={describeProgress(budgetList, isCompact ? '\n' : ' · ')}
+        note={describeProgress(budgetList, { separator: isCompact ? '\n' : ' · ', isLeaseClosed })}
       />
     </Card>
   );

@@ -74,7 +74,7 @@ export default function HomeTiles({
       <Tile
         name="Budgets"
         icon="pie-chart-outline"
-        subtitle={createSubtitle(budgetsQuery, describeBudgets)}
+        subtitle={createSubtitle(budgetsQuery, (budgetList) => describeBudgets(budgetList, lease))}
       />
       <Tile
         name="Claims"

@@ -5,8 +5,9 @@ import { formatPeriod } from '../statements/formatPeriod';
 
 // Each function returns {text, color?} for one tile.
 
-export function describeBudgets({ items, totals }) {
+export function describeBudgets({ items, totals }, lease) {
   if (items.length === 0) return { text: 'None set up yet' };
+  if (lease.is_closed) return { text: 'Past spending' };
   if (totals.at_risk_count === 0) return { text: 'All on track' };
   return { text: `${totals.at_risk_count} of ${items.length} at risk`, color: 'error' };
 }

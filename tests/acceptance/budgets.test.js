@@ -33,6 +33,18 @@ describe('Budgets', () => {
     expect(row.getByText('Projected $3,111')).toBeOnTheScreen();
   });
 
+  test('a closed lease has no risk or projection on Home, the list or the detail', async () => {
+    await launchAsNewDriver({
+      lease: { closed_on: getRelativeDate(-3) },
+      budgets: [{ annual_budget: '3000.00', spent_ytd: '2700.00' }],
+    });
+    await screen.findByText('Past spending');
+
+    await openCategory('Fuel');
+
+    expect(screen.queryByText(/risk|Projected/, { includeHiddenElements: true })).toBeNull();
+  });
+
   test('an overspent category says by how much', async () => {
     await launchAsNewDriver({ budgets: [{ annual_budget: '600.00', spent_ytd: '750.00' }] });
 
