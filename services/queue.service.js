@@ -20,7 +20,7 @@ async function deletePhoto(driverId, photo) {
  * position, so an edit or a second tap never adds another.
  * @param {Omit<QueueItem, 'refusalCode'>} item
  */
-export async function enqueueItem(item, photoUri) {
+async function enqueueItem(item, photoUri) {
   const driverId = getDriverId();
   const queuedItem = { ...item, refusalCode: null };
   let replacedItem;

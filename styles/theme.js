@@ -2,7 +2,7 @@ import { DarkTheme } from '@react-navigation/native';
 import { DefaultTheme } from 'react-native-paper';
 
 /** Returns `hexColor` (#RRGGBB) with an alpha channel for `opacity` (0 to 1). */
-export function applyOpacity(hexColor, opacity) {
+function applyOpacity(hexColor, opacity) {
   const alpha = Math.round(opacity * 255).toString(16);
   return hexColor + alpha.padStart(2, '0');
 }

@@ -40,7 +40,7 @@ export function formatMonthYear(value) {
 }
 
 /** "9:41 am" */
-export function formatTime(value) {
+function formatTime(value) {
   return dayjs(value).format('h:mm a');
 }
 

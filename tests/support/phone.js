@@ -17,7 +17,7 @@ const phones = [];
 afterEach(() => phones.splice(0).forEach((phone) => phone.clock.cancelAllTimers()));
 
 /** Returns the JPEG at `filePath` as a URI for the fake camera. */
-export function readPhotoUri(filePath) {
+function readPhotoUri(filePath) {
   return `data:image/jpeg;base64,${readFileSync(filePath).toString('base64')}`;
 }
 
@@ -42,7 +42,7 @@ export function createPhone(options) {
 }
 
 /** Saves the session of `driver` on `phone`. A `lockSetting` of null leads to Lock setup. */
-export async function saveSession(phone, driver, { lockSetting = 'off' } = {}) {
+async function saveSession(phone, driver, { lockSetting = 'off' } = {}) {
   await phone.secureStore.setItem(SESSION_KEY, JSON.stringify(driver.session));
   if (lockSetting)
     await phone.secureStore.setItem(getLockSettingKey(driver.session.driver_id), lockSetting);
