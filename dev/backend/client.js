@@ -2,11 +2,11 @@ const axios = require('axios');
 
 const rows = require('./rows');
 
-const LOCAL_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+const getLocalTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** Returns an axios instance that resolves to the reply's body, and names that body when it fails. */
 function createHttpClient(baseURL, token) {
-  const headers = { 'Time-Zone': LOCAL_TIME_ZONE, Authorization: token && `Bearer ${token}` };
+  const headers = { 'Time-Zone': getLocalTimeZone(), Authorization: token && `Bearer ${token}` };
   const client = axios.create({ baseURL, headers, proxy: false });
   client.interceptors.response.use(
     (response) => response.data,
@@ -39,7 +39,7 @@ function createBackendClient(url) {
 
   /** `settings` is the body of POST /dev/providers. `feed` calls the feed with the provider's key. */
   async function createProvider(settings) {
-    const body = { name: 'Example Leasing', time_zone: LOCAL_TIME_ZONE, ...settings };
+    const body = { name: 'Example Leasing', time_zone: getLocalTimeZone(), ...settings };
     const provider = await http.post('/dev/providers', body);
     return { ...provider, feed: createHttpClient(url, provider.feed_key) };
   }

@@ -7,6 +7,7 @@ import { createBackendClient } from '../backend/client.js';
 import { createConsoleUser } from '../backend/console.js';
 import { buildDevServer, ROOT_DIRECTORY, startTemporaryServer } from '../backend/process.js';
 import { emptyScenes, seededScenes, signedOutScenes } from './consoleScenes.mjs';
+import { SEED_TIME_ZONE } from './timeZone.mjs';
 
 const SEEDED_ADMIN_EMAIL = 'admin@example.com';
 const VIEWPORTS = [
@@ -46,6 +47,7 @@ async function captureScenes(scenes, email, { browser, backend }) {
   await context.close();
 }
 
+process.env.TZ = SEED_TIME_ZONE;
 buildDevServer();
 const browser = await launchChromium();
 let server;

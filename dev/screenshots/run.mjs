@@ -11,6 +11,7 @@ import { createBackendClient } from '../backend/client.js';
 import { buildDevServer, ROOT_DIRECTORY, startTemporaryServer } from '../backend/process.js';
 import { exportPreview, servePreview } from './preview.mjs';
 import { createStage } from './stage.mjs';
+import { SEED_TIME_ZONE } from './timeZone.mjs';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const SCENE_DIRECTORY = new URL('./scenes/', import.meta.url);
@@ -35,7 +36,7 @@ async function loadScenes(filters) {
 
 /** Plays one scene, then resizes the page for each phone. Returns whether the scene succeeded. */
 async function captureScene({ name, play }, { browser, phones, ...stageOptions }) {
-  const page = await browser.newPage({ deviceScaleFactor: 2 });
+  const page = await browser.newPage({ deviceScaleFactor: 2, timezoneId: SEED_TIME_ZONE });
   const devTools = await page.context().newCDPSession(page);
   const errors = [];
   page.on('pageerror', (error) => errors.push(error));
@@ -62,6 +63,7 @@ const { values: flags, positionals: filters } = parseArgs({
   allowPositionals: true,
   options: { tall: { type: 'boolean' }, 'skip-build': { type: 'boolean' } },
 });
+process.env.TZ = SEED_TIME_ZONE;
 const scenes = await loadScenes(filters);
 if (!flags['skip-build']) {
   buildDevServer();
