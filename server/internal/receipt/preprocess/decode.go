@@ -11,6 +11,9 @@ import (
 	"io"
 )
 
+// maxProgressivePixels bounds memory: decoding a progressive JPEG takes up to 15 bytes a pixel, however small the file.
+const maxProgressivePixels = 13_000_000
+
 // contextReader fails once its context ends, which stops a long decode.
 type contextReader struct {
 	ctx    context.Context
@@ -26,6 +29,10 @@ func (r contextReader) Read(buffer []byte) (int, error) {
 
 // decodeGray returns the luminance of a JPEG, without copying the pixels when it can.
 func decodeGray(ctx context.Context, data []byte) (*image.Gray, error) {
+	header, err := jpeg.DecodeConfig(bytes.NewReader(data))
+	if err == nil && header.Width*header.Height > maxProgressivePixels && !isSequential(data) {
+		return nil, fmt.Errorf("progressive JPEG of %d×%d pixels exceeds the limit of %d pixels", header.Width, header.Height, maxProgressivePixels)
+	}
 	decoded, err := jpeg.Decode(contextReader{ctx: ctx, reader: bytes.NewReader(data)})
 	if err != nil {
 		return nil, fmt.Errorf("decode JPEG of %d bytes: %w", len(data), err)
@@ -70,22 +77,6 @@ func readOrientation(data []byte) int {
 		}
 	}
 	return upright
-}
-
-// findExifSegment returns the TIFF structure in a JPEG's EXIF segment, or nil.
-func findExifSegment(data []byte) []byte {
-	const exifMarker, startOfScanMarker = 0xE1, 0xDA
-	for offset := 2; offset+4 <= len(data) && data[offset] == 0xFF && data[offset+1] != startOfScanMarker; {
-		end := offset + 2 + int(binary.BigEndian.Uint16(data[offset+2:]))
-		if end < offset+4 || end > len(data) {
-			return nil
-		}
-		if tiff, isExif := bytes.CutPrefix(data[offset+4:end], []byte("Exif\x00\x00")); isExif && data[offset+1] == exifMarker {
-			return tiff
-		}
-		offset = end
-	}
-	return nil
 }
 
 // applyOrientation turns photo as its EXIF orientation asks.

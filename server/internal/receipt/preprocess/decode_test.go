@@ -40,6 +40,17 @@ func FuzzReadOrientation(f *testing.F) {
 	})
 }
 
+func TestOnlyProgressiveJPEGIsRefusedForItsSize(t *testing.T) {
+	// The frame header of a gray image of 4,096 × 4,096 pixels, and a scan header with no content.
+	const frameAndScan = "\x00\x0b\x08\x10\x00\x10\x00\x01\x01\x11\x00\xff\xda\x00\x02"
+
+	_, progressiveError := decodeGray(t.Context(), []byte("\xff\xd8\xff\xc2"+frameAndScan))
+	_, baselineError := decodeGray(t.Context(), []byte("\xff\xd8\xff\xc0"+frameAndScan))
+
+	assert.ErrorContains(t, progressiveError, "exceeds the limit")
+	assert.ErrorContains(t, baselineError, "decode JPEG")
+}
+
 func TestApplyOrientation(t *testing.T) {
 	source := &image.Gray{Pix: []uint8{1, 2, 3, 4, 5, 6}, Stride: 3, Rect: image.Rect(0, 0, 3, 2)}
 	for orientation, expected := range map[int][]uint8{
