@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/stdlib"
@@ -66,7 +67,18 @@ func (a arrayParameter) Value() (driver.Value, error) { return a.values, nil }
 
 // Array binds values as one array parameter, for `= ANY(?)` and `unnest(?::type[])`.
 // GORM would otherwise expand the slice into one parameter per element.
-func Array[Element any](values []Element) driver.Valuer { return arrayParameter{values} }
+func Array[Element any](values []Element) driver.Valuer {
+	ids, isUUIDs := any(values).([]uuid.UUID)
+	if !isUUIDs {
+		return arrayParameter{values}
+	}
+	// pgx writes [16]byte directly, but formats and parses each uuid.UUID.
+	rawIDs := make([][16]byte, len(ids))
+	for index, id := range ids {
+		rawIDs[index] = id
+	}
+	return arrayParameter{rawIDs}
+}
 
 // WrapLookupError turns a missing row into apperror.NotFound and annotates any other error. It returns nil for nil.
 func WrapLookupError(err error, entityName string, key any) error {
