@@ -44,7 +44,7 @@ func Enqueue(tx *gorm.DB, now time.Time, notifications ...model.Notification) er
 	if len(notifications) == 0 {
 		return nil
 	}
-	var ids, driverIDs, leaseIDs, targetIDs [][16]byte
+	var ids, driverIDs, leaseIDs, targetIDs []uuid.UUID
 	var kinds, keys, titles, bodies, targetTypes []string
 	for _, notification := range notifications {
 		ids = append(ids, model.NewID())

@@ -88,6 +88,8 @@ func decodeCursor[Key any](text string) (cursor[Key], error) {
 	if err != nil {
 		return position, err
 	}
-	err = json.Unmarshal(encoded, &position)
-	return position, err
+	if err := json.Unmarshal(encoded, &position); err != nil {
+		return position, err
+	}
+	return position, apperror.ValidateText("cursor", fmt.Sprint(position.Key), apperror.MaxNoteLength)
 }
