@@ -1,3 +1,5 @@
+import { runInThisContext } from 'node:vm';
+
 import { installAdapters } from '../adapters/registry';
 import { formatDate, formatRecentTime, formatWeekdayDate, getToday } from './dates';
 
@@ -7,8 +9,23 @@ test('getToday is the local date on the injected clock', () => {
   expect(getToday()).toBe('2027-01-11');
 });
 
-test('a calendar date keeps its day', () => {
-  expect(formatDate('2026-08-28')).toBe('28 Aug 2026');
+describe.each(['Australia/Perth', 'America/Los_Angeles'])('in %s', (timeZone) => {
+  // Jest gives a test a copy of `process`, and only the real one changes the time zone.
+  const { env } = runInThisContext('process');
+  const defaultTimeZone = env.TZ;
+
+  beforeAll(() => {
+    env.TZ = timeZone;
+  });
+
+  afterAll(() => {
+    env.TZ = defaultTimeZone;
+  });
+
+  test('a calendar date keeps its day', () => {
+    expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(timeZone);
+    expect(formatDate('2026-08-28')).toBe('28 Aug 2026');
+  });
 });
 
 test.each([

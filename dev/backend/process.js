@@ -15,8 +15,9 @@ function buildDevServer() {
 }
 
 /** Starts the built dev server on a free port, with a database that `stop` drops. */
-function startTemporaryServer({ isSeeded = false } = {}) {
-  const flags = ['--addr', '127.0.0.1:0', '--temporary', ...(isSeeded ? ['--seed'] : [])];
+function startTemporaryServer({ isSeeded = false, clockOffsetMs = 0 } = {}) {
+  const flags = ['--addr', '127.0.0.1:0', '--temporary', `--clock-offset=${clockOffsetMs}ms`];
+  if (isSeeded) flags.push('--seed');
   const server = spawn(SERVER_BINARY_PATH, flags, { cwd: path.join(ROOT_DIRECTORY, 'server') });
   const exited = once(server, 'close');
   let errorOutput = '';

@@ -10,6 +10,7 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -28,6 +29,7 @@ type options struct {
 	address     string
 	isTemporary bool
 	shouldSeed  bool
+	clockOffset time.Duration
 }
 
 func main() {
@@ -35,6 +37,7 @@ func main() {
 	flag.StringVar(&options.address, "addr", "127.0.0.1:8080", "address to listen on")
 	flag.BoolVar(&options.isTemporary, "temporary", false, "use a database and a media directory that are deleted on exit")
 	flag.BoolVar(&options.shouldSeed, "seed", false, "load the sample data and print the test logins")
+	flag.DurationVar(&options.clockOffset, "clock-offset", 0, "duration to add to the system clock")
 	flag.Parse()
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -64,7 +67,7 @@ func run(ctx context.Context, options options) error {
 
 	controls := &controls{
 		db:     storage.db,
-		clock:  &fake.Clock{},
+		clock:  &fake.Clock{Offset: options.clockOffset},
 		pushes: &fake.PushService{},
 		mailer: &fake.Mailer{OnSend: printMail},
 		reader: &fake.StallableReader{Reader: reader},

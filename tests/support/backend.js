@@ -1,5 +1,6 @@
 import { createBackendClient } from '../../dev/backend/client';
 import { startTemporaryServer } from '../../dev/backend/process';
+import { CLOCK_OFFSET_MS } from './shiftedDate';
 
 /** The client of this test file's own dev server. It is filled in before the first test. */
 export const backend = {};
@@ -7,7 +8,7 @@ export const backend = {};
 let server;
 
 beforeAll(async () => {
-  server = await startTemporaryServer();
+  server = await startTemporaryServer({ clockOffsetMs: CLOCK_OFFSET_MS });
   Object.assign(backend, createBackendClient(server.url));
 });
 

@@ -1,6 +1,10 @@
 import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
+import { ShiftedDate } from './shiftedDate';
+
+globalThis.Date = ShiftedDate;
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

@@ -8,17 +8,18 @@ import (
 	"novalane/server/internal/clock"
 )
 
-// Clock follows the system clock until it is set.
+// Clock follows the system clock, shifted by Offset, until it is set.
 type Clock struct {
+	Offset    time.Duration
 	fixedTime atomic.Pointer[time.Time]
 }
 
-// Now returns the time that was set, or the system time.
+// Now returns the time that was set, or the system time plus Offset.
 func (c *Clock) Now() time.Time {
 	if fixedTime := c.fixedTime.Load(); fixedTime != nil {
 		return *fixedTime
 	}
-	return clock.System{}.Now()
+	return clock.System{}.Now().Add(c.Offset)
 }
 
 // Set stops the clock at now.
