@@ -8,6 +8,8 @@ import {
 } from '../figureDrivers.mjs';
 import { getRelativeDate } from '../../backend/rows.js';
 
+const CLOSED_DRIVER = { ...TYPICAL_DRIVER, lease: { closed_on: getRelativeDate(-3) } };
+
 async function openBudgets(stage, driverOptions, appOptions) {
   const driver = await openAsNewDriver(stage, driverOptions, appOptions);
   await stage.openTab('Budgets');
@@ -43,6 +45,8 @@ async function decideRequest(driver, decision) {
 }
 
 export const scenes = {
+  closed: (stage) => openBudgets(stage, CLOSED_DRIVER),
+  'closed-category': (stage) => openCategory(stage, 'Fuel', CLOSED_DRIVER),
   async seeded({ openApp, openTab, waitForText }) {
     await openApp({ email: SEEDED_EMAIL });
     await openTab('Budgets');
