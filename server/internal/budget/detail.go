@@ -27,11 +27,11 @@ type Detail struct {
 // GetDetail returns the driver's category categoryID.
 func (s *Service) GetDetail(ctx context.Context, viewer lease.Viewer, categoryID uuid.UUID) (Detail, error) {
 	db := s.DB.WithContext(ctx)
-	category, _, err := FindCategory(db, viewer, categoryID)
+	category, scope, err := FindCategory(db, viewer, categoryID)
 	if err != nil {
 		return Detail{}, err
 	}
-	figures, err := LoadFigures(db, viewer.Provider, viewer.Today, []model.BudgetCategory{category})
+	figures, err := LoadFigures(db, viewer.Provider, getFiguresDate(scope), []model.BudgetCategory{category})
 	if err != nil {
 		return Detail{}, err
 	}

@@ -26,7 +26,15 @@ func ListFigures(db *gorm.DB, scope lease.Scope) ([]Figures, error) {
 	if err := db.Where("lease_id = ?", scope.Lease.ID).Order("annual_budget DESC, name").Find(&categories).Error; err != nil {
 		return nil, fmt.Errorf("read categories of lease %s: %w", scope.Lease.ID, err)
 	}
-	return LoadFigures(db, scope.Provider, scope.Today, categories)
+	return LoadFigures(db, scope.Provider, getFiguresDate(scope), categories)
+}
+
+// getFiguresDate keeps a closed lease in its last lease year. It steps back a day because leases close on an anniversary.
+func getFiguresDate(scope lease.Scope) civildate.Date {
+	if scope.Lease.IsClosed(scope.Today) {
+		return scope.Lease.ClosedOn.AddDays(-1)
+	}
+	return scope.Today
 }
 
 // FindCategory returns the driver's category categoryID and its lease.

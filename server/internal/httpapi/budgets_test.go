@@ -65,6 +65,19 @@ func TestSpendIgnoresSnapshotOfPreviousLeaseYear(t *testing.T) {
 	require.Equal(t, "2026-11-10", budgets.Items[0].YearStart.String())
 }
 
+func TestClosedLeaseKeepsSpendOfItsLastLeaseYear(t *testing.T) {
+	server := apitest.NewServer(t)
+	account := server.CreateAccount(withLeaseClosure("2026-11-10"))
+	server.CreateCategory(account.Lease, "Fuel", "2600", "2500", func(category *model.BudgetCategory) {
+		category.YearStart = civildate.MustParse("2025-11-10")
+		category.AsOf = testsupport.MustParseTime("2026-11-01T09:00:00+11:00")
+	})
+
+	budgets := apitest.Get[api.BudgetList](account.Client, "/budgets")
+
+	require.Equal(t, "2500.00", budgets.Items[0].SpentYTD.String())
+}
+
 func TestBudgetChartRunsFromZeroToSpend(t *testing.T) {
 	server := apitest.NewServer(t)
 	account := server.CreateAccount()
