@@ -43,8 +43,13 @@ type Matches struct {
 }
 
 // FindMatches returns the provider's leases whose reference, rego, or driver's name, email or reference contains text.
-// Case is ignored, and so are spaces in a lease reference or rego.
+// Case is ignored, and so are spaces in a lease reference or rego. A driver's whole email matches that driver alone.
 func (s *Service) FindMatches(ctx context.Context, providerID uuid.UUID, text string) (Matches, error) {
+	if strings.Contains(text, "@") {
+		if matches, err := s.findByEmail(ctx, providerID, text); err != nil || len(matches.LeaseIDs) > 0 {
+			return matches, err
+		}
+	}
 	leaseIDs := []uuid.UUID{}
 	err := s.DB.WithContext(ctx).Raw(`
 		(SELECT l.id FROM leases l WHERE l.provider_id = @provider_id AND `+leaseCondition+` LIMIT @limit)
@@ -55,6 +60,15 @@ func (s *Service) FindMatches(ctx context.Context, providerID uuid.UUID, text st
 		return Matches{}, fmt.Errorf("search leases of provider %s: %w", providerID, err)
 	}
 	return Matches{LeaseIDs: leaseIDs, IsPartial: len(leaseIDs) > MaxMatchCount}, nil
+}
+
+// findByEmail uses the unique index. The trigram index is slow for an email, whose domain most drivers share.
+func (s *Service) findByEmail(ctx context.Context, providerID uuid.UUID, email string) (matches Matches, err error) {
+	err = s.selectRows(ctx, providerID).Select("l.id").Where("d.email = ?", strings.ToLower(email)).Scan(&matches.LeaseIDs).Error
+	if err != nil {
+		return Matches{}, fmt.Errorf("search leases of provider %s by email: %w", providerID, err)
+	}
+	return matches, nil
 }
 
 // Search returns a page of the provider's leases that match text as in FindMatches, by reference. Empty text matches all.
