@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   advanceClock,
@@ -41,6 +41,26 @@ test('a launch draws Home from the cache before any request finishes', async () 
   expect(screen.getByText('22 months to go')).toBeOnTheScreen();
   expect(screen.getByText('$1,842.15')).toBeOnTheScreen();
   expect(screen.getByText('All on track')).toBeOnTheScreen();
+});
+
+test("a launch sends Home's requests without waiting for a reply", async () => {
+  const phone = await launchWithSavedCache();
+  phone.network.stallRequests();
+  const earlierRequestCount = phone.network.requests.length;
+
+  await relaunchApp(phone);
+
+  await waitFor(() =>
+    expect(phone.network.requests.slice(earlierRequestCount)).toEqual(
+      expect.arrayContaining([
+        'GET /lease',
+        'GET /balance',
+        'GET /budgets',
+        'GET /readings',
+        'GET /statements',
+      ]),
+    ),
+  );
 });
 
 test('offline, Home shows the cache under the time of its update', async () => {
