@@ -3,12 +3,9 @@ package balance
 
 import (
 	"gorm.io/gorm"
-
-	"novalane/server/internal/clock"
 )
 
 // Service reads balances.
 type Service struct {
-	DB    *gorm.DB
-	Clock clock.Clock
+	DB *gorm.DB
 }

@@ -100,9 +100,9 @@ func newServices(settings config.Server, adapters Adapters) (domain.Services, er
 	db, serverClock := adapters.DB, adapters.Clock
 	return domain.Services{
 		Auth:           newAuthService(settings, adapters),
-		Balances:       &balance.Service{DB: db, Clock: serverClock},
+		Balances:       &balance.Service{DB: db},
 		BudgetRequests: &budgetrequest.Service{DB: db, Clock: serverClock},
-		Budgets:        &budget.Service{DB: db, Clock: serverClock},
+		Budgets:        &budget.Service{DB: db},
 		Claims:         &claim.Service{DB: db, Clock: serverClock, Logger: adapters.Logger, Media: mediaStore, Reader: adapters.ReceiptReader},
 		Feed:           &feed.Service{DB: db, Clock: serverClock, Media: mediaStore, Logger: adapters.Logger},
 		Leases:         &lease.Service{DB: db, Clock: serverClock},

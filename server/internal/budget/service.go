@@ -3,12 +3,9 @@ package budget
 
 import (
 	"gorm.io/gorm"
-
-	"novalane/server/internal/clock"
 )
 
 // Service reads budget categories and their transactions.
 type Service struct {
-	DB    *gorm.DB
-	Clock clock.Clock
+	DB *gorm.DB
 }

@@ -44,7 +44,7 @@ func (s *Service) loadBalanceForm(ctx context.Context, db *gorm.DB, provider mod
 	if err != nil {
 		return owner, Form{}, err
 	}
-	balances := balance.Service{DB: db, Clock: s.Clock}
+	balances := balance.Service{DB: db}
 	figures, err := balances.Get(ctx, lease.Scope{Lease: owner, Provider: provider})
 	if err != nil || figures.Available == nil {
 		return owner, newForm(Values{}), err
