@@ -28,7 +28,7 @@ func Register(router *gin.Engine, handlers *Handlers) error {
 	if err != nil {
 		return err
 	}
-	group := router.Group("", operations.selectOperation, handlers.authenticate, requireFeature, limitBody, validateRequest)
+	group := router.Group("", operations.selectOperation, handlers.authenticate, requireFeature, limitBody, validateQuery)
 	api.RegisterHandlersWithOptions(group, handlers, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) {
 			abortWithError(c, apperror.New(http.StatusUnprocessableEntity, codeInvalidRequest, "%v", err))

@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"errors"
 	"io"
+	"maps"
 	"net/http"
 	"strings"
 
@@ -37,8 +38,8 @@ func limitBody(c *gin.Context) {
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBodyBytes)
 }
 
-// validateRequest checks the query parameters against the OpenAPI document.
-func validateRequest(c *gin.Context) {
+// validateQuery checks the query parameters against the OpenAPI document.
+func validateQuery(c *gin.Context) {
 	if c.Request.URL.RawQuery == "" {
 		return
 	}
@@ -74,16 +75,21 @@ func decodeJSON(c *gin.Context, target any) error {
 	if err := json.Unmarshal(encoded, &document); err != nil {
 		return apperror.InvalidField("body", codeInvalidRequest, "body is not JSON: %v", err)
 	}
-	if err := getOperation(c).jsonBodySchema.VisitJSON(document, stringFormats); err != nil {
+	schema := getOperation(c).jsonBodySchema
+	if err := schema.VisitJSON(document, stringFormats); err != nil {
 		return describeSchemaError("body", err)
 	}
-	if fields, isObject := document.(map[string]any); isObject {
-		for name, value := range fields {
-			text, _ := value.(string)
-			if err := apperror.ValidateText(name, text, defaultMaxBodyBytes); err != nil {
-				return err
-			}
+	fields, _ := document.(map[string]any)
+	// encoding/json ignores the case of names, so it would decode "Note", which the schema has not checked, as "note".
+	maps.DeleteFunc(fields, func(name string, _ any) bool { return schema.Properties[name] == nil })
+	for name, value := range fields {
+		text, _ := value.(string)
+		if err := apperror.ValidateText(name, text, defaultMaxBodyBytes); err != nil {
+			return err
 		}
+	}
+	if encoded, err = json.Marshal(fields); err != nil {
+		return err
 	}
 	if err := json.Unmarshal(encoded, target); err != nil {
 		return describeSchemaError("body", err)
