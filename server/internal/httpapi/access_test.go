@@ -81,8 +81,8 @@ func createOwnedValues(server *apitest.Server, account apitest.Account) ownedVal
 	}
 }
 
-// build returns a well-formed request that uses values, and whether it names a row of their owner.
-func (r documentedRoute) build(t *testing.T, values ownedValues) (target string, body []byte, namesOwnedRow bool) {
+// buildRequest returns a well-formed request that uses values, and whether it names a row of their owner.
+func (r documentedRoute) buildRequest(t *testing.T, values ownedValues) (target string, body []byte, namesOwnedRow bool) {
 	target = r.path
 	if prefix, _, hasID := strings.Cut(r.path, "/{id}"); hasID {
 		id, isKnown := values.idsByResource[prefix[strings.LastIndex(prefix, "/")+1:]]
@@ -108,8 +108,8 @@ func (r documentedRoute) build(t *testing.T, values ownedValues) (target string,
 	return target + "?" + query.Encode(), body, namesOwnedRow
 }
 
-func (r documentedRoute) send(t *testing.T, client *apitest.Client, values ownedValues) apitest.Response {
-	target, body, _ := r.build(t, values)
+func (r documentedRoute) sendRequest(t *testing.T, client *apitest.Client, values ownedValues) apitest.Response {
+	target, body, _ := r.buildRequest(t, values)
 	t.Log(r.method, target)
 	return client.Send(r.method, target, "application/json", bytes.NewReader(body))
 }
@@ -119,7 +119,7 @@ func TestEveryProtectedRouteRefusesMissingToken(t *testing.T) {
 	values := createOwnedValues(server, server.CreateAccount())
 
 	for _, route := range listProtectedRoutes(t) {
-		route.send(t, server.NewClient(""), values).RequireError(http.StatusUnauthorized, "unauthorized")
+		route.sendRequest(t, server.NewClient(""), values).RequireError(http.StatusUnauthorized, "unauthorized")
 	}
 }
 
@@ -130,7 +130,7 @@ func TestDriverTokenAndFeedKeyAreNotInterchangeable(t *testing.T) {
 	swapped := apitest.Account{Client: account.Feed, Feed: account.Client}
 
 	for _, route := range listProtectedRoutes(t) {
-		route.send(t, route.selectClient(swapped), values).RequireError(http.StatusUnauthorized, "unauthorized")
+		route.sendRequest(t, route.selectClient(swapped), values).RequireError(http.StatusUnauthorized, "unauthorized")
 	}
 }
 
@@ -145,8 +145,8 @@ func TestEveryRouteRefusesAnotherOwnersIDs(t *testing.T) {
 	auditEntryCount := server.CountRows("audit_entries")
 
 	for _, route := range listProtectedRoutes(t) {
-		if _, _, namesOwnedRow := route.build(t, values); namesOwnedRow {
-			route.send(t, route.selectClient(other), values).RequireError(http.StatusNotFound, "not_found")
+		if _, _, namesOwnedRow := route.buildRequest(t, values); namesOwnedRow {
+			route.sendRequest(t, route.selectClient(other), values).RequireError(http.StatusNotFound, "not_found")
 		}
 	}
 
@@ -161,7 +161,7 @@ func TestEveryFeatureRouteRefusesProviderWithoutFeature(t *testing.T) {
 
 	for _, route := range listProtectedRoutes(t) {
 		if route.definition.Extensions["x-feature"] != nil {
-			route.send(t, route.selectClient(account), values).RequireError(http.StatusForbidden, "feature_off")
+			route.sendRequest(t, route.selectClient(account), values).RequireError(http.StatusForbidden, "feature_off")
 		}
 	}
 }

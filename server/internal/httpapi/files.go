@@ -35,11 +35,3 @@ func sendFile(c *gin.Context, file *os.File, contentType string) {
 		c.DataFromReader(http.StatusOK, info.Size(), contentType, file, nil)
 	}
 }
-
-// getCreationStatus returns 201 for a new row, and 200 for one that already existed.
-func getCreationStatus(isCreated bool) int {
-	if isCreated {
-		return http.StatusCreated
-	}
-	return http.StatusOK
-}

@@ -20,6 +20,10 @@ func abortWithError(c *gin.Context, err error) {
 	if body.FieldErrors == nil {
 		body.FieldErrors = map[string]string{}
 	}
+	if appError.Status == http.StatusRequestEntityTooLarge {
+		// To keep the connection open, net/http would wait for more of the request body before it sends the reply.
+		c.Header("Connection", "close")
+	}
 	c.AbortWithStatusJSON(appError.Status, body)
 }
 
@@ -52,4 +56,12 @@ func toNullableString[Text ~string](text Text) *string {
 		return nil
 	}
 	return new(string(text))
+}
+
+// getCreationStatus returns 201 for a new row, and 200 for one that already existed.
+func getCreationStatus(isCreated bool) int {
+	if isCreated {
+		return http.StatusCreated
+	}
+	return http.StatusOK
 }
