@@ -6,3 +6,6 @@ generate:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   additional-initialisms: [OCR, PDF, GST, YTD, FBT]
+compatibility:
+  # Embeds the structs of an allOf instead of copying their fields, so that a handler fills shared fields once.
+  schema-merging-behavior: v1

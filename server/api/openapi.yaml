@@ -1192,6 +1192,7 @@ components:
 
     ForecastCategory:
       type: object
+      nullable: true
       description: The category whose spending exceeds its budget by the most.
       required: [id, name, annual_budget, projected_annual_spend]
       properties:
@@ -1209,7 +1210,7 @@ components:
         end_date: { $ref: "#/components/schemas/Date" }
         end_balance: { $ref: "#/components/schemas/NullableMoney" }
         depletion_date: { $ref: "#/components/schemas/NullableDate" }
-        responsible_category: { nullable: true, allOf: [{ $ref: "#/components/schemas/ForecastCategory" }] }
+        responsible_category: { $ref: "#/components/schemas/ForecastCategory" }
         points: { type: array, items: { $ref: "#/components/schemas/AmountPoint" } }
 
     Transaction:
@@ -1321,12 +1322,11 @@ components:
         new_annual: { $ref: "#/components/schemas/MoneyInput" }
         note: { type: string, maxLength: 1000 }
 
-    BudgetRequest:
+    BudgetRequestFields:
       type: object
+      description: The fields of a request that the driver and the feed share.
       required:
         - id
-        - category_id
-        - category_name
         - previous_annual
         - new_annual
         - est_deduction_delta
@@ -1337,8 +1337,6 @@ components:
         - decided_at
       properties:
         id: { type: string, format: uuid }
-        category_id: { type: string, format: uuid }
-        category_name: { type: string }
         previous_annual: { $ref: "#/components/schemas/Money" }
         new_annual: { $ref: "#/components/schemas/Money" }
         est_deduction_delta: { $ref: "#/components/schemas/Money" }
@@ -1347,6 +1345,15 @@ components:
         reason: { type: string, nullable: true }
         created_at: { type: string, format: date-time }
         decided_at: { type: string, format: date-time, nullable: true }
+
+    BudgetRequest:
+      allOf:
+        - $ref: "#/components/schemas/BudgetRequestFields"
+        - type: object
+          required: [category_id, category_name]
+          properties:
+            category_id: { type: string, format: uuid }
+            category_name: { type: string }
 
     BudgetRequestList:
       type: object
@@ -1380,13 +1387,11 @@ components:
         amount: { $ref: "#/components/schemas/MoneyInput" }
         receipt_date: { $ref: "#/components/schemas/Date" }
 
-    Claim:
+    ClaimFields:
       type: object
+      description: The fields of a claim that the driver and the feed share.
       required:
         - id
-        - lease_id
-        - category_id
-        - category_name
         - kind
         - image_key
         - amount
@@ -1403,9 +1408,6 @@ components:
         - updated_at
       properties:
         id: { type: string, format: uuid }
-        lease_id: { type: string, format: uuid }
-        category_id: { type: string, format: uuid }
-        category_name: { type: string }
         kind: { $ref: "#/components/schemas/ClaimKind" }
         image_key: { type: string }
         amount: { $ref: "#/components/schemas/Money" }
@@ -1420,6 +1422,16 @@ components:
         distance_km: { type: integer, nullable: true }
         created_at: { type: string, format: date-time }
         updated_at: { type: string, format: date-time }
+
+    Claim:
+      allOf:
+        - $ref: "#/components/schemas/ClaimFields"
+        - type: object
+          required: [lease_id, category_id, category_name]
+          properties:
+            lease_id: { type: string, format: uuid }
+            category_id: { type: string, format: uuid }
+            category_name: { type: string }
 
     ClaimList:
       type: object
@@ -1690,47 +1702,15 @@ components:
         unchanged_count: { type: integer }
 
     FeedClaim:
-      type: object
-      required:
-        - id
-        - lease_ref
-        - driver_ref
-        - category
-        - kind
-        - image_key
-        - amount
-        - receipt_date
-        - ocr_amount
-        - ocr_date
-        - state
-        - reason
-        - paid_on
-        - start_km
-        - end_km
-        - distance_km
-        - created_at
-        - updated_at
-        - is_possible_duplicate
-      properties:
-        id: { type: string, format: uuid }
-        lease_ref: { type: string }
-        driver_ref: { type: string }
-        category: { type: string }
-        kind: { $ref: "#/components/schemas/ClaimKind" }
-        image_key: { type: string }
-        amount: { $ref: "#/components/schemas/Money" }
-        receipt_date: { $ref: "#/components/schemas/Date" }
-        ocr_amount: { $ref: "#/components/schemas/NullableMoney" }
-        ocr_date: { $ref: "#/components/schemas/NullableDate" }
-        state: { $ref: "#/components/schemas/ClaimState" }
-        reason: { type: string, nullable: true }
-        paid_on: { $ref: "#/components/schemas/NullableDate" }
-        start_km: { type: integer, nullable: true }
-        end_km: { type: integer, nullable: true }
-        distance_km: { type: integer, nullable: true }
-        created_at: { type: string, format: date-time }
-        updated_at: { type: string, format: date-time }
-        is_possible_duplicate: { type: boolean }
+      allOf:
+        - $ref: "#/components/schemas/ClaimFields"
+        - type: object
+          required: [lease_ref, driver_ref, category, is_possible_duplicate]
+          properties:
+            lease_ref: { type: string }
+            driver_ref: { type: string }
+            category: { type: string }
+            is_possible_duplicate: { type: boolean }
 
     FeedClaimList:
       type: object
@@ -1748,35 +1728,15 @@ components:
         paid_on: { $ref: "#/components/schemas/Date" }
 
     FeedBudgetRequest:
-      type: object
-      required:
-        - id
-        - lease_ref
-        - driver_ref
-        - category
-        - previous_annual
-        - new_annual
-        - est_deduction_delta
-        - note
-        - state
-        - reason
-        - created_at
-        - decided_at
-        - updated_at
-      properties:
-        id: { type: string, format: uuid }
-        lease_ref: { type: string }
-        driver_ref: { type: string }
-        category: { type: string }
-        previous_annual: { $ref: "#/components/schemas/Money" }
-        new_annual: { $ref: "#/components/schemas/Money" }
-        est_deduction_delta: { $ref: "#/components/schemas/Money" }
-        note: { type: string }
-        state: { $ref: "#/components/schemas/RequestState" }
-        reason: { type: string, nullable: true }
-        created_at: { type: string, format: date-time }
-        decided_at: { type: string, format: date-time, nullable: true }
-        updated_at: { type: string, format: date-time }
+      allOf:
+        - $ref: "#/components/schemas/BudgetRequestFields"
+        - type: object
+          required: [lease_ref, driver_ref, category, updated_at]
+          properties:
+            lease_ref: { type: string }
+            driver_ref: { type: string }
+            category: { type: string }
+            updated_at: { type: string, format: date-time }
 
     FeedBudgetRequestList:
       type: object

@@ -73,36 +73,34 @@ func (h *Handlers) DecideBudgetRequest(c *gin.Context, id api.ID) {
 	}
 }
 
+func toBudgetRequestFields(request model.BudgetChangeRequest) api.BudgetRequestFields {
+	return api.BudgetRequestFields{
+		ID:                request.ID,
+		PreviousAnnual:    request.PreviousAnnual,
+		NewAnnual:         request.NewAnnual,
+		EstDeductionDelta: request.EstDeductionDelta,
+		Note:              request.Note,
+		State:             request.State,
+		Reason:            request.Reason,
+		CreatedAt:         request.CreatedAt,
+		DecidedAt:         request.DecidedAt,
+	}
+}
+
 func toBudgetRequestReply(row budgetrequest.Row) api.BudgetRequest {
 	return api.BudgetRequest{
-		ID:                row.ID,
-		CategoryID:        row.CategoryID,
-		CategoryName:      row.CategoryName,
-		PreviousAnnual:    row.PreviousAnnual,
-		NewAnnual:         row.NewAnnual,
-		EstDeductionDelta: row.EstDeductionDelta,
-		Note:              row.Note,
-		State:             row.State,
-		Reason:            row.Reason,
-		CreatedAt:         row.CreatedAt,
-		DecidedAt:         row.DecidedAt,
+		BudgetRequestFields: toBudgetRequestFields(row.BudgetChangeRequest),
+		CategoryID:          row.CategoryID,
+		CategoryName:        row.CategoryName,
 	}
 }
 
 func toFeedBudgetRequestReply(row budgetrequest.ProviderRow) api.FeedBudgetRequest {
 	return api.FeedBudgetRequest{
-		ID:                row.ID,
-		LeaseRef:          row.LeaseRef,
-		DriverRef:         row.DriverRef,
-		Category:          row.CategoryName,
-		PreviousAnnual:    row.PreviousAnnual,
-		NewAnnual:         row.NewAnnual,
-		EstDeductionDelta: row.EstDeductionDelta,
-		Note:              row.Note,
-		State:             row.State,
-		Reason:            row.Reason,
-		CreatedAt:         row.CreatedAt,
-		DecidedAt:         row.DecidedAt,
-		UpdatedAt:         row.UpdatedAt,
+		BudgetRequestFields: toBudgetRequestFields(row.BudgetChangeRequest),
+		LeaseRef:            row.LeaseRef,
+		DriverRef:           row.DriverRef,
+		Category:            row.CategoryName,
+		UpdatedAt:           row.UpdatedAt,
 	}
 }

@@ -41,11 +41,7 @@ func (h *Handlers) GetBudget(c *gin.Context, id api.ID) {
 	if abortOnError(c, err) {
 		return
 	}
-	// The generator flattens allOf, so api.BudgetDetail cannot be built from an api.Budget.
-	c.JSON(http.StatusOK, struct {
-		api.Budget
-		Points []api.AmountPoint `json:"points"`
-	}{toBudgetReply(detail.Figures), mapItems(detail.Points, toPointReply)})
+	c.JSON(http.StatusOK, api.BudgetDetail{Budget: toBudgetReply(detail.Figures), Points: mapItems(detail.Points, toPointReply)})
 }
 
 // ListBudgetTransactions implements GET /budgets/{id}/transactions.

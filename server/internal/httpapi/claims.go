@@ -11,12 +11,6 @@ import (
 	"novalane/server/internal/model"
 )
 
-// claimDetailReply stands in for api.ClaimDetail, whose allOf the generator flattens.
-type claimDetailReply struct {
-	api.Claim
-	Events []api.ClaimEvent `json:"events"`
-}
-
 // UploadMedia implements POST /media.
 func (h *Handlers) UploadMedia(c *gin.Context, params api.UploadMediaParams) {
 	scope, ok := h.findLease(c, params.LeaseID)
@@ -103,34 +97,35 @@ func (h *Handlers) WithdrawClaim(c *gin.Context, id api.ID) {
 	}
 }
 
-func toClaimReply(row claim.Row) api.Claim {
-	return api.Claim{
-		ID:           row.ID,
-		LeaseID:      row.LeaseID,
-		CategoryID:   row.CategoryID,
-		CategoryName: row.CategoryName,
-		Kind:         row.Kind,
-		ImageKey:     row.ImageKey,
-		Amount:       row.Amount,
-		ReceiptDate:  row.ReceiptDate,
-		OCRAmount:    row.OCRAmount,
-		OCRDate:      row.OCRDate,
-		State:        row.State,
-		Reason:       row.Reason,
-		PaidOn:       row.PaidOn,
-		StartKm:      row.StartKm,
-		EndKm:        row.EndKm,
-		DistanceKm:   row.DistanceKm(),
-		CreatedAt:    row.CreatedAt,
-		UpdatedAt:    row.UpdatedAt,
+func toClaimFields(stored model.Claim) api.ClaimFields {
+	return api.ClaimFields{
+		ID:          stored.ID,
+		Kind:        stored.Kind,
+		ImageKey:    stored.ImageKey,
+		Amount:      stored.Amount,
+		ReceiptDate: stored.ReceiptDate,
+		OCRAmount:   stored.OCRAmount,
+		OCRDate:     stored.OCRDate,
+		State:       stored.State,
+		Reason:      stored.Reason,
+		PaidOn:      stored.PaidOn,
+		StartKm:     stored.StartKm,
+		EndKm:       stored.EndKm,
+		DistanceKm:  stored.DistanceKm(),
+		CreatedAt:   stored.CreatedAt,
+		UpdatedAt:   stored.UpdatedAt,
 	}
 }
 
-func toClaimDetailReply(detail claim.Detail) claimDetailReply {
+func toClaimReply(row claim.Row) api.Claim {
+	return api.Claim{ClaimFields: toClaimFields(row.Claim), LeaseID: row.LeaseID, CategoryID: row.CategoryID, CategoryName: row.CategoryName}
+}
+
+func toClaimDetailReply(detail claim.Detail) api.ClaimDetail {
 	events := mapItems(detail.Events, func(event model.ClaimEvent) api.ClaimEvent {
 		return api.ClaimEvent{State: event.State, At: event.At}
 	})
-	return claimDetailReply{Claim: toClaimReply(detail.Row), Events: events}
+	return api.ClaimDetail{Claim: toClaimReply(detail.Row), Events: events}
 }
 
 func toDuplicateReply(duplicate claim.Duplicate) api.Duplicate {

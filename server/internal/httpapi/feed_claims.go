@@ -45,24 +45,10 @@ func (h *Handlers) DecideClaim(c *gin.Context, id api.ID) {
 
 func toFeedClaimReply(row claim.ProviderRow) api.FeedClaim {
 	return api.FeedClaim{
-		ID:                  row.ID,
+		ClaimFields:         toClaimFields(row.Claim),
 		LeaseRef:            row.LeaseRef,
 		DriverRef:           row.DriverRef,
 		Category:            row.CategoryName,
-		Kind:                row.Kind,
-		ImageKey:            row.ImageKey,
-		Amount:              row.Amount,
-		ReceiptDate:         row.ReceiptDate,
-		OCRAmount:           row.OCRAmount,
-		OCRDate:             row.OCRDate,
-		State:               row.State,
-		Reason:              row.Reason,
-		PaidOn:              row.PaidOn,
-		StartKm:             row.StartKm,
-		EndKm:               row.EndKm,
-		DistanceKm:          row.DistanceKm(),
-		CreatedAt:           row.CreatedAt,
-		UpdatedAt:           row.UpdatedAt,
 		IsPossibleDuplicate: len(row.Duplicates) > 0,
 	}
 }
