@@ -4,6 +4,9 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
 	"novalane/server/internal/budget"
 	"novalane/server/internal/civildate"
 	"novalane/server/internal/lease"
@@ -63,20 +66,39 @@ func (s *Service) listProjectedCategories(ctx context.Context, scope lease.Scope
 	if err != nil {
 		return nil, err
 	}
-	var lastPayments []model.Transaction
-	err = db.Select("DISTINCT ON (category_id) category_id, date, source").
-		Where("lease_id = ? AND amount > 0", scope.Lease.ID).Order("category_id, date DESC").Find(&lastPayments).Error
+	lastPayments, err := loadLastPayments(db, scope.Lease.ID)
 	if err != nil {
-		return nil, fmt.Errorf("read last payments of lease %s: %w", scope.Lease.ID, err)
+		return nil, err
 	}
 	categories := make([]ProjectedCategory, len(allFigures))
 	for index, figures := range allFigures {
-		categories[index].Figures = figures
-		for _, payment := range lastPayments {
-			if payment.CategoryID == figures.Category.ID {
-				categories[index].LastPayment = &payment
-			}
-		}
+		categories[index] = ProjectedCategory{Figures: figures, LastPayment: lastPayments[figures.Category.ID]}
 	}
 	return categories, nil
+}
+
+// loadLastPayments returns each category's latest payment, by category ID.
+// A pending claim counts as one on its receipt's date, because the forecast takes it from the start balance.
+func loadLastPayments(db *gorm.DB, leaseID uuid.UUID) (map[uuid.UUID]*model.Transaction, error) {
+	var payments []model.Transaction
+	err := db.Select("DISTINCT ON (category_id) category_id, date, source").
+		Where("lease_id = ? AND amount > 0", leaseID).Order("category_id, date DESC").Find(&payments).Error
+	if err != nil {
+		return nil, fmt.Errorf("read last payments of lease %s: %w", leaseID, err)
+	}
+	var pendingClaims []model.Claim
+	err = db.Select("category_id", "receipt_date").Where("lease_id = ? AND state IN ?", leaseID, model.PendingClaimStates).Find(&pendingClaims).Error
+	if err != nil {
+		return nil, fmt.Errorf("read pending claims of lease %s: %w", leaseID, err)
+	}
+	for _, claim := range pendingClaims {
+		payments = append(payments, model.Transaction{CategoryID: claim.CategoryID, Date: claim.ReceiptDate, Source: model.SourceClaim})
+	}
+	lastPayments := map[uuid.UUID]*model.Transaction{}
+	for _, payment := range payments {
+		if last := lastPayments[payment.CategoryID]; last == nil || payment.Date.After(last.Date) {
+			lastPayments[payment.CategoryID] = &payment
+		}
+	}
+	return lastPayments, nil
 }

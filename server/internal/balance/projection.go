@@ -99,7 +99,7 @@ func listBillDates(category ProjectedCategory, startDate, endDate civildate.Date
 	switch {
 	case category.LastPayment != nil:
 		anchorDate = category.LastPayment.Date
-		// A paid claim is already out of the start balance. A card payment after startDate is not.
+		// A claim is already out of the start balance. A card payment after startDate is not.
 		if category.LastPayment.Source == model.SourceClaim {
 			firstYearIndex = 1
 		}

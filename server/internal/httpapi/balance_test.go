@@ -63,6 +63,22 @@ func TestForecastStartsAtSnapshotLessPendingClaims(t *testing.T) {
 	require.Equal(t, fuel.ID, forecast.ResponsibleCategory.ID)
 }
 
+func TestForecastTakesPendingClaimAsThisYearsAnnualBill(t *testing.T) {
+	server := apitest.NewServer(t)
+	account := server.CreateAccount(withLeaseStart("2025-01-09"))
+	server.CreateBalance(account.Lease, "1000")
+	registration := server.CreateCategory(account.Lease, "Registration", "900", "0", func(category *model.BudgetCategory) {
+		category.CostType = model.CostAnnual
+	})
+	server.CreateTransaction(account.Lease, registration, "2026-01-20", "900")
+	server.CreateClaim(account.Lease, registration, "900")
+
+	forecast := apitest.Get[api.BalanceForecast](account.Client, "/balance/forecast")
+
+	require.Nil(t, forecast.DepletionDate)
+	require.Equal(t, "1000.00", forecast.EndBalance.String())
+}
+
 func TestForecastIsUnavailableWithoutBalance(t *testing.T) {
 	account := apitest.NewServer(t).CreateAccount()
 
