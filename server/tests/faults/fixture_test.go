@@ -9,17 +9,14 @@ import (
 	"gorm.io/gorm"
 
 	"novalane/server/api"
-	"novalane/server/internal/bootstrap"
-	"novalane/server/internal/config"
 	"novalane/server/internal/model"
 	"novalane/server/internal/testsupport"
 	"novalane/server/internal/testsupport/apitest"
 )
 
 const (
-	sessionSecret = "a-session-secret-that-both-instances-share"
-	waitTimeout   = 2 * time.Minute
-	pollInterval  = 20 * time.Millisecond
+	waitTimeout  = 2 * time.Minute
+	pollInterval = 20 * time.Millisecond
 )
 
 // fixture is an instance inside the test's process. A test adds the second instance.
@@ -35,12 +32,8 @@ type account struct {
 	fuel model.BudgetCategory
 }
 
-func useSharedSecret(settings *config.Server, _ *bootstrap.Adapters) {
-	settings.SessionSecret = sessionSecret
-}
-
 func newFixture(t *testing.T, options ...apitest.Option) *fixture {
-	server := apitest.NewServer(t, append(options, useSharedSecret)...)
+	server := apitest.NewServer(t, options...)
 	control := testsupport.OpenDatabase(t, server.DatabaseURL)
 	pool, err := control.DB()
 	require.NoError(t, err)

@@ -1,6 +1,7 @@
 package faults
 
 import (
+	"context"
 	"net/http"
 	"testing"
 
@@ -11,12 +12,6 @@ import (
 	"novalane/server/internal/model"
 	"novalane/server/internal/money"
 	"novalane/server/internal/testsupport/apitest"
-)
-
-// Every write inserts an audit entry, so a trigger on that table can pause any of them: at the insert, or inside COMMIT.
-const (
-	pauseBeforeCommit = "NOT DEFERRABLE"
-	pauseDuringCommit = "DEFERRABLE INITIALLY DEFERRED"
 )
 
 // writeCase is a write, the statuses of its first success and of a repeat, and the rows that it leaves for its lease.
@@ -40,6 +35,15 @@ var writeCases = []writeCase{
 		prepare:     func(_ *fixture, owner account) request { return owner.buildReading(1) },
 		firstStatus: http.StatusCreated, repeatStatus: http.StatusOK,
 		expectedRowCounts: map[string]int{"odometer_readings": 1, "audit_entries": 1},
+	},
+	{
+		name: "rejection",
+		prepare: func(f *fixture, owner account) request {
+			return owner.buildClaimDecision(f.CreateClaim(owner.Lease, owner.fuel, "82.40").ID, "rejected")
+		},
+		firstStatus: http.StatusOK, repeatStatus: http.StatusConflict,
+		expectedRowCounts:         map[string]int{"claims JOIN claim_events ON claim_id = claims.id": 1, "audit_entries": 1},
+		expectedNotificationCount: 1,
 	},
 	{
 		name: "reimbursement",
@@ -67,6 +71,13 @@ var writeCases = []writeCase{
 		prepare:     func(_ *fixture, owner account) request { return owner.buildImport(0) },
 		firstStatus: http.StatusOK, repeatStatus: http.StatusOK,
 		expectedRowCounts: map[string]int{"transactions": importRowCount},
+	},
+	{
+		name:        "import that raises an alert",
+		prepare:     func(_ *fixture, owner account) request { return owner.buildOverspendImport() },
+		firstStatus: http.StatusOK, repeatStatus: http.StatusOK,
+		expectedRowCounts:         map[string]int{"(SELECT * FROM budget_categories WHERE spent_ytd = 50001) AS changed": 1, "audit_entries": 1},
+		expectedNotificationCount: 1,
 	},
 }
 
@@ -107,6 +118,38 @@ func TestWriteWhoseConnectionIsCutIsAppliedOnceByRetry(t *testing.T) {
 	}
 }
 
+func TestWriteWhoseClientDisconnectsIsAppliedOnceByRetry(t *testing.T) {
+	for _, write := range writeCases {
+		t.Run(write.name, func(t *testing.T) {
+			run := startPausedWrite(t, write, pauseBeforeCommit)
+
+			run.disconnectClient()
+			run.waitForPausedTransactions(0)
+
+			run.requireRetryLeavesOneResult(write.firstStatus)
+		})
+	}
+}
+
+func TestInterruptedReplacementLeavesStatementWithItsFile(t *testing.T) {
+	original, replacement := apitest.GeneratePDF("original"), apitest.GeneratePDF("replacement")
+	write := writeCase{prepare: func(f *fixture, owner account) request {
+		f.requireAcknowledged(owner.buildStatement(f.T, original), f.URL)
+		return owner.buildStatement(f.T, replacement)
+	}}
+	for triggerTiming, expectedPDF := range map[string][]byte{pauseBeforeCommit: original, pauseDuringCommit: replacement} {
+		t.Run(triggerTiming, func(t *testing.T) {
+			run := startPausedWrite(t, write, triggerTiming)
+
+			run.instance.kill()
+			run.resumeInserts()
+
+			statementID := apitest.Get[api.StatementList](run.owner.Client, "/statements").Items[0].ID
+			require.Equal(t, expectedPDF, run.owner.Client.Get("/statements/"+statementID.String()+"/pdf").Body)
+		})
+	}
+}
+
 // pausedWrite is a write whose transaction on instance is waiting for a lock that the fixture holds.
 type pausedWrite struct {
 	*fixture
@@ -115,23 +158,20 @@ type pausedWrite struct {
 	instance   process
 	request    request
 	firstReply chan reply
+	// disconnectClient closes the connection of the first request, as a lost network does.
+	disconnectClient func()
 }
 
 func startPausedWrite(t *testing.T, write writeCase, triggerTiming string) pausedWrite {
 	f := newFixture(t)
 	run := pausedWrite{fixture: f, write: write, owner: f.addAccount(), instance: f.startProcess(), firstReply: make(chan reply, 1)}
 	run.request = write.prepare(f, run.owner)
-	for _, statement := range []string{
-		"CREATE FUNCTION pause() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN PERFORM pg_advisory_xact_lock_shared(1); RETURN NULL; END'",
-		"CREATE CONSTRAINT TRIGGER pause AFTER INSERT ON audit_entries " + triggerTiming + " FOR EACH ROW EXECUTE FUNCTION pause()",
-		"SELECT pg_advisory_lock(1)",
-	} {
-		require.NoError(t, f.control.Exec(statement).Error)
-	}
-	go func() { run.firstReply <- run.request.send(t, run.instance.url) }()
-	f.waitUntil("the write is paused", func() bool {
-		return f.countRows("pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'") == 1
-	})
+	// Every write inserts an audit entry.
+	f.pauseInserts("audit_entries", triggerTiming)
+	ctx, cancel := context.WithCancel(t.Context())
+	run.disconnectClient = cancel
+	go func() { run.firstReply <- run.request.sendWithContext(ctx, t, run.instance.url) }()
+	f.waitForPausedTransactions(1)
 	return run
 }
 
@@ -141,7 +181,7 @@ func (run pausedWrite) requireRetryLeavesOneResult(expectedStatus int) {
 	failure := <-run.firstReply
 	require.True(t, failure.isRetryable(), failure)
 	run.instance.kill()
-	require.NoError(t, run.control.Exec("SELECT pg_advisory_unlock(1)").Error)
+	run.resumeInserts()
 
 	var retry reply
 	run.waitUntil("the retry is answered", func() bool {

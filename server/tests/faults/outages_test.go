@@ -35,9 +35,24 @@ func TestPushThatHangsUntilInstanceDiesIsSentByAnother(t *testing.T) {
 	f.requireAcknowledged(owner.buildClaimDecision(claimID, "reimbursed"), instance.url)
 
 	instance.kill()
-	f.Server = f.StartSecondInstance(useSharedSecret)
+	f.Server = f.StartSecondInstance()
 
 	f.requireEveryNotificationPushed(owner, 2)
+}
+
+func TestPushThatHangsTimesOutAndIsRetried(t *testing.T) {
+	f := newFixture(t)
+	owner, instance := f.addAccount(), f.startProcess()
+	claimID := f.CreateClaim(owner.Lease, owner.fuel, "82.40").ID
+	f.Stop()
+
+	f.requireAcknowledged(owner.buildClaimDecision(claimID, "approved"), instance.url)
+	f.waitUntil("the retry is scheduled", func() bool {
+		return f.countRows("push_deliveries WHERE next_attempt_at = ?", testsupport.DefaultNow.Add(10*time.Second)) == 1
+	})
+
+	f.Server = f.StartSecondInstance()
+	f.requireEveryNotificationPushed(owner, 1)
 }
 
 func TestHangingMailServerBlocksOnlySignInsOfItsInstance(t *testing.T) {
@@ -48,7 +63,7 @@ func TestHangingMailServerBlocksOnlySignInsOfItsInstance(t *testing.T) {
 	mailer, err := mail.NewSMTPSender(config.SMTP{Host: "127.0.0.1", Port: silentListener.Addr().(*net.TCPAddr).AddrPort().Port(), From: "no-reply@example.com"})
 	require.NoError(t, err)
 	f := newFixture(t, func(_ *config.Server, adapters *bootstrap.Adapters) { adapters.Mailer = mailer })
-	owner, second := f.addAccount(), f.StartSecondInstance(useSharedSecret)
+	owner, second := f.addAccount(), f.StartSecondInstance()
 	claim := owner.buildClaim(t, uuid.New())
 	startSignIn := func(server *apitest.Server, index int) apitest.Response {
 		return server.NewClient("").Post("/auth/email/start", api.EmailSignInStart{Email: fmt.Sprintf("driver-%d@example.com", index)})

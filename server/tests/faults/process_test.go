@@ -25,6 +25,7 @@ import (
 	"novalane/server/internal/model"
 	"novalane/server/internal/push"
 	"novalane/server/internal/testsupport"
+	"novalane/server/internal/testsupport/apitest"
 )
 
 // The test binary runs as a server instance when these variables are set.
@@ -65,7 +66,7 @@ func serveInstance(databaseURL, mediaDirectory string) error {
 	clock := &fake.Clock{}
 	clock.Set(testsupport.DefaultNow)
 	application, err := bootstrap.NewApplication(
-		config.Server{Database: config.Database{URL: databaseURL}, PublicURL: baseURL, SessionSecret: sessionSecret, MediaDir: mediaDirectory},
+		config.Server{Database: config.Database{URL: databaseURL}, PublicURL: baseURL, SessionSecret: apitest.SessionSecret, MediaDir: mediaDirectory},
 		bootstrap.Adapters{
 			DB: db, Clock: clock, Logger: slog.New(slog.DiscardHandler),
 			PushSenders: map[string]push.Sender{model.PlatformIOS: hangingPushSender{}},

@@ -2,6 +2,7 @@ package faults
 
 import (
 	"bytes"
+	"context"
 	"encoding/json"
 	"fmt"
 	"io"
@@ -27,6 +28,12 @@ type request struct {
 	body                any
 }
 
+// encodedBody is a body that is sent as it is. Any other is sent as JSON.
+type encodedBody struct {
+	contentType string
+	content     []byte
+}
+
 // reply has a zero status if the connection failed.
 type reply struct {
 	status int
@@ -39,12 +46,20 @@ func (r reply) isAcknowledged() bool { return r.status >= 200 && r.status < 300 
 func (r reply) isRetryable() bool { return r.status == 0 || r.status >= 500 }
 
 func (r request) send(t testing.TB, baseURL string) reply {
-	encoded, err := json.Marshal(r.body)
-	assert.NoError(t, err)
-	httpRequest, err := http.NewRequestWithContext(t.Context(), r.method, baseURL+r.path, bytes.NewReader(encoded))
+	return r.sendWithContext(t.Context(), t, baseURL)
+}
+
+func (r request) sendWithContext(ctx context.Context, t testing.TB, baseURL string) reply {
+	encoded, isEncoded := r.body.(encodedBody)
+	if !isEncoded {
+		content, err := json.Marshal(r.body)
+		assert.NoError(t, err)
+		encoded = encodedBody{"application/json", content}
+	}
+	httpRequest, err := http.NewRequestWithContext(ctx, r.method, baseURL+r.path, bytes.NewReader(encoded.content))
 	assert.NoError(t, err)
 	httpRequest.Header.Set("Authorization", "Bearer "+r.token)
-	httpRequest.Header.Set("Content-Type", "application/json")
+	httpRequest.Header.Set("Content-Type", encoded.contentType)
 	response, err := httpClient.Do(httpRequest)
 	if err != nil {
 		return reply{body: err.Error()}
@@ -66,7 +81,8 @@ func (a account) buildClaim(t testing.TB, claimID uuid.UUID) request {
 }
 
 func (a account) buildClaimDecision(claimID uuid.UUID, state string) request {
-	return request{http.MethodPost, "/feed/claims/" + claimID.String() + "/decision", a.Feed.Token, api.ClaimDecision{State: state}}
+	decision := api.ClaimDecision{State: state, Reason: new("The receipt is unreadable")}
+	return request{http.MethodPost, "/feed/claims/" + claimID.String() + "/decision", a.Feed.Token, decision}
 }
 
 // buildReading returns a reading that is later and higher for a higher index.
@@ -85,4 +101,18 @@ func (a account) buildImport(index int) request {
 		}
 	}
 	return request{http.MethodPost, "/feed/transactions", a.Feed.Token, rows}
+}
+
+// buildOverspendImport returns an import that puts the fuel category over its budget.
+func (a account) buildOverspendImport() request {
+	return request{http.MethodPost, "/feed/budgets", a.Feed.Token, []map[string]string{{
+		"lease_ref": a.Lease.LeaseRef, "category": "Fuel", "annual_budget": "50000", "spent_ytd": "50001", "year_start": "2026-11-10", "as_of": "2027-01-10",
+	}}}
+}
+
+// buildStatement returns an upload for the last quarter of 2026, which replaces any earlier one.
+func (a account) buildStatement(t testing.TB, pdf []byte) request {
+	fields := map[string]string{"lease_ref": a.Lease.LeaseRef, "period_start": "2026-10-01", "period_end": "2026-12-31"}
+	contentType, content := apitest.EncodeForm(t, fields, "statement.pdf", pdf)
+	return request{http.MethodPost, "/feed/statements", a.Feed.Token, encodedBody{contentType, content}}
 }

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"encoding/json"
 	"io"
-	"mime/multipart"
 	"net/http"
 	"testing"
 
@@ -46,17 +45,8 @@ func (c *Client) Put(path string, body any) Response { return c.sendJSON(http.Me
 
 // PostFile sends a multipart form of fields, and content as the field "file".
 func (c *Client) PostFile(path string, fields map[string]string, fileName string, content []byte) Response {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	for name, value := range fields {
-		require.NoError(c.t, form.WriteField(name, value))
-	}
-	part, err := form.CreateFormFile("file", fileName)
-	require.NoError(c.t, err)
-	_, err = part.Write(content)
-	require.NoError(c.t, err)
-	require.NoError(c.t, form.Close())
-	return c.Send(http.MethodPost, path, form.FormDataContentType(), &body)
+	contentType, body := EncodeForm(c.t, fields, fileName, content)
+	return c.Send(http.MethodPost, path, contentType, bytes.NewReader(body))
 }
 
 func (c *Client) sendJSON(method, path string, body any) Response {

@@ -5,6 +5,7 @@ import (
 	"crypto/rand"
 	"image"
 	"image/jpeg"
+	"mime/multipart"
 	"net/http"
 	"os"
 	"path/filepath"
@@ -26,6 +27,21 @@ func GenerateJPEG(t testing.TB) []byte {
 
 // GeneratePDF returns a file with the header and the trailer of a PDF around text.
 func GeneratePDF(text string) []byte { return []byte("%PDF-1.7\n% " + text + "\n%%EOF\n") }
+
+// EncodeForm returns a multipart form of fields, and content as the field "file".
+func EncodeForm(t testing.TB, fields map[string]string, fileName string, content []byte) (contentType string, body []byte) {
+	var encoded bytes.Buffer
+	form := multipart.NewWriter(&encoded)
+	for name, value := range fields {
+		require.NoError(t, form.WriteField(name, value))
+	}
+	part, err := form.CreateFormFile("file", fileName)
+	require.NoError(t, err)
+	_, err = part.Write(content)
+	require.NoError(t, err)
+	require.NoError(t, form.Close())
+	return form.FormDataContentType(), encoded.Bytes()
+}
 
 // UploadImage uploads a JPEG without reading it, and returns its image_key.
 func (c *Client) UploadImage(content []byte) string {

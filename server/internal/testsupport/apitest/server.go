@@ -19,6 +19,9 @@ import (
 	"novalane/server/internal/testsupport"
 )
 
+// SessionSecret signs the sessions of every test instance, so that a token from one works on another.
+const SessionSecret = "a-session-secret-for-tests-with-32-bytes"
+
 // Server is a running instance with its test environment and fakes.
 type Server struct {
 	*testsupport.Environment
@@ -62,7 +65,7 @@ func startInstance(environment *testsupport.Environment, mediaDirectory string, 
 	settings := config.Server{
 		Database:      config.Database{URL: environment.DatabaseURL, PoolSize: testsupport.PoolSize},
 		PublicURL:     server.URL,
-		SessionSecret: "a-session-secret-for-tests-with-32-bytes",
+		SessionSecret: SessionSecret,
 		MediaDir:      mediaDirectory,
 	}
 	adapters := bootstrap.Adapters{
