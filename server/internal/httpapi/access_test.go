@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"net/http"
 	"net/url"
+	"slices"
 	"strings"
 	"testing"
 
@@ -23,17 +24,23 @@ type documentedRoute struct {
 	definition   *openapi3.Operation
 }
 
-func listProtectedRoutes(t *testing.T) []documentedRoute {
+func listRoutes(t *testing.T) []documentedRoute {
 	document, err := api.LoadDocument()
 	require.NoError(t, err)
 	var routes []documentedRoute
 	for path, pathItem := range document.Paths.Map() {
 		for method, definition := range pathItem.Operations() {
-			if definition.Security == nil || len(*definition.Security) > 0 {
-				routes = append(routes, documentedRoute{method, path, definition})
-			}
+			routes = append(routes, documentedRoute{method, path, definition})
 		}
 	}
+	return routes
+}
+
+// listProtectedRoutes selects by path, so that a route which loses its security requirement fails the tests.
+func listProtectedRoutes(t *testing.T) []documentedRoute {
+	routes := slices.DeleteFunc(listRoutes(t), func(route documentedRoute) bool {
+		return route.path == "/healthz" || (strings.HasPrefix(route.path, "/auth/") && route.path != "/auth/logout")
+	})
 	require.NotEmpty(t, routes)
 	return routes
 }
@@ -60,7 +67,7 @@ func createOwnedValues(server *apitest.Server, account apitest.Account) ownedVal
 	claim := server.CreateClaim(lease, category, "82.40")
 	date := civildate.MustParse("2027-01-09")
 	reading := model.OdometerReading{ID: model.NewID(), ProviderID: lease.ProviderID, LeaseID: lease.ID, ReadingKm: 100, Date: date}
-	statement := model.Statement{ID: model.NewID(), ProviderID: lease.ProviderID, LeaseID: lease.ID, PeriodStart: date, PeriodEnd: date}
+	statement := model.Statement{ID: model.NewID(), ProviderID: lease.ProviderID, LeaseID: lease.ID, PeriodStart: date, PeriodEnd: date, PDFKey: model.NewID().String() + ".pdf"}
 	request := model.BudgetChangeRequest{
 		ID: model.NewID(), ProviderID: lease.ProviderID, LeaseID: lease.ID, CategoryID: category.ID, State: model.RequestPending, CreatedAt: now,
 	}
@@ -151,6 +158,19 @@ func TestEveryRouteRefusesAnotherOwnersIDs(t *testing.T) {
 	}
 
 	require.Equal(t, auditEntryCount, server.CountRows("audit_entries"))
+}
+
+// Without this, a request that is malformed for everyone would pass the test above.
+func TestEveryRouteFindsItsOwnersIDs(t *testing.T) {
+	server := apitest.NewServer(t)
+	for _, route := range listProtectedRoutes(t) {
+		owner := server.CreateAccount()
+		values := createOwnedValues(server, owner)
+
+		if _, _, namesOwnedRow := route.buildRequest(t, values); namesOwnedRow {
+			require.NotEqual(t, http.StatusNotFound, route.sendRequest(t, route.selectClient(owner), values).Status, route.path)
+		}
+	}
 }
 
 func TestEveryFeatureRouteRefusesProviderWithoutFeature(t *testing.T) {
