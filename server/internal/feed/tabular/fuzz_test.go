@@ -1,15 +1,11 @@
 package tabular_test
 
 import (
-	"archive/zip"
-	"bytes"
 	"errors"
-	"io"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
-	"github.com/xuri/excelize/v2"
 
 	"novalane/server/internal/apperror"
 	"novalane/server/internal/feed/tabular"
@@ -39,32 +35,10 @@ func FuzzReadText(f *testing.F) {
 
 // FuzzReadWorksheet varies the sheet's XML, because a change to the archive's bytes only fails its checksum.
 func FuzzReadWorksheet(f *testing.F) {
-	workbook := excelize.NewFile()
-	addSheet(f, workbook, "Sheet1", headerRow)
-	template := encodeWorkbook(f, workbook)
-	const header = `<row r="1"><c t="s"><v>0</v></c><c t="s"><v>1</v></c><c t="s"><v>2</v></c></row>`
-	f.Add(header + `<row r="3"><c r="A3" t="inlineStr"><is><t>L-1</t></is></c><c r="B3" s="1"><v>5E2</v></c><c t="d"><v>2027-01-09</v></c></row>`)
-	f.Add(header + `<row><c t="s"><v>-1</v></c><c t="s"><v>99</v></c><c r="XFD2" t="b"><f>A1</f><v>1</v></c></row>`)
+	template := encodeHeaderWorkbook(f)
+	f.Add(headerXML + `<row r="3"><c r="A3" t="inlineStr"><is><t>L-1</t></is></c><c r="B3" s="1"><v>5E2</v></c><c t="d"><v>2027-01-09</v></c></row>`)
+	f.Add(headerXML + `<row><c t="s"><v>-1</v></c><c t="s"><v>99</v></c><c r="XFD2" t="b"><f>A1</f><v>1</v></c></row>`)
 	f.Fuzz(func(t *testing.T, rowsXML string) {
-		requireRowsOrRefusal(t, replaceSheet(t, template, "<worksheet><sheetData>"+rowsXML+"</sheetData></worksheet>"))
+		requireRowsOrRefusal(t, replaceRows(t, template, rowsXML))
 	})
-}
-
-func replaceSheet(t *testing.T, workbook, sheetXML string) string {
-	source, err := zip.NewReader(strings.NewReader(workbook), int64(len(workbook)))
-	require.NoError(t, err)
-	var encoded bytes.Buffer
-	archive := zip.NewWriter(&encoded)
-	for _, part := range source.File {
-		if part.Name != "xl/worksheets/sheet1.xml" {
-			require.NoError(t, archive.Copy(part))
-			continue
-		}
-		writer, err := archive.CreateHeader(&zip.FileHeader{Name: part.Name})
-		require.NoError(t, err)
-		_, err = io.WriteString(writer, sheetXML)
-		require.NoError(t, err)
-	}
-	require.NoError(t, archive.Close())
-	return encoded.String()
 }

@@ -1,10 +1,14 @@
 package tabular_test
 
 import (
+	"archive/zip"
+	"bytes"
 	"errors"
 	"fmt"
+	"io"
 	"os"
 	"path/filepath"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -64,4 +68,27 @@ func encodeWorkbook(t testing.TB, workbook *excelize.File) string {
 	encoded, err := workbook.WriteToBuffer()
 	require.NoError(t, err)
 	return encoded.String()
+}
+
+// replacePart returns workbook with content in place of its part partName.
+func replacePart(t *testing.T, workbook, partName, content string) string {
+	source, err := zip.NewReader(strings.NewReader(workbook), int64(len(workbook)))
+	require.NoError(t, err)
+	var encoded bytes.Buffer
+	archive := zip.NewWriter(&encoded)
+	for _, part := range source.File {
+		if part.Name != partName {
+			require.NoError(t, archive.Copy(part))
+		}
+	}
+	writer, err := archive.CreateHeader(&zip.FileHeader{Name: partName})
+	require.NoError(t, err)
+	_, err = io.WriteString(writer, content)
+	require.NoError(t, err)
+	require.NoError(t, archive.Close())
+	return encoded.String()
+}
+
+func replaceRows(t *testing.T, workbook, rowsXML string) string {
+	return replacePart(t, workbook, sheetPart, "<worksheet><sheetData>"+rowsXML+"</sheetData></worksheet>")
 }

@@ -64,6 +64,7 @@ type Summary struct {
 }
 
 // Read calls visit for each data row of file. The content decides the format, whatever the file's name.
+// An error can follow the last row, so the caller must not act on a row before Read returns.
 func Read(file *os.File, columns []Column, visit func(Row) error) (Summary, error) {
 	signature := make([]byte, len(zipSignature))
 	if _, err := file.ReadAt(signature, 0); err != nil && !errors.Is(err, io.EOF) {
@@ -98,6 +99,15 @@ func newTable(columns []Column, visit func(Row) error) *table {
 		}
 	}
 	return &table{columns: columns, columnsByHeader: columnsByHeader, visit: visit}
+}
+
+func (t *table) countRequiredColumns() (columnCount int) {
+	for _, column := range t.columns {
+		if column.IsRequired {
+			columnCount++
+		}
+	}
+	return columnCount
 }
 
 func (t *table) addRow(row Row) error {

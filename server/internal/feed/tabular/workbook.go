@@ -3,21 +3,17 @@ package tabular
 import (
 	"archive/zip"
 	"cmp"
+	"encoding/xml"
+	"errors"
 	"fmt"
 	"io"
 	"os"
-	"strings"
+	"slices"
 
 	"github.com/xuri/excelize/v2"
+	"golang.org/x/net/html/charset"
 
 	"novalane/server/internal/apperror"
-)
-
-const (
-	// maxInMemoryPartBytes is the size above which excelize unpacks a sheet or the shared strings to a temporary file.
-	maxInMemoryPartBytes = 4 << 20
-	// maxInMemoryBytes bounds the remaining parts, such as styles and pictures, which excelize holds in memory.
-	maxInMemoryBytes = 50 << 20
 )
 
 var errUnreadableWorkbook = apperror.UnsupportedMediaType("the file is a damaged workbook or another kind of ZIP archive; save it as XLSX or CSV UTF-8")
@@ -31,10 +27,46 @@ type sheet struct {
 }
 
 func readWorkbook(file *os.File, table *table) error {
-	if err := checkUnpackedSize(file); err != nil {
+	info, err := file.Stat()
+	if err != nil {
+		return fmt.Errorf("read size of workbook: %w", err)
+	}
+	archive, err := zip.NewReader(file, info.Size())
+	if err != nil {
+		return errUnreadableWorkbook
+	}
+	if err := checkWorkbookLimits(archive.File, table.countRequiredColumns()); err != nil {
 		return err
 	}
-	workbook, err := excelize.OpenFile(file.Name(), excelize.Options{UnzipSizeLimit: MaxUnpackedBytes, UnzipXMLSizeLimit: maxInMemoryPartBytes})
+	// After an early return, this goroutine ends when the caller closes file.
+	isWellFormed := make(chan bool, 1)
+	go func() { isWellFormed <- !slices.ContainsFunc(filterDataParts(archive.File), isMalformedXML) }()
+	if err := readSelectedSheet(file.Name(), table); err != nil {
+		return err
+	}
+	if !<-isWellFormed {
+		return errUnreadableWorkbook
+	}
+	return nil
+}
+
+// isMalformedXML is needed because excelize takes a syntax error for the end of a sheet, and so drops the remaining rows.
+func isMalformedXML(part *zip.File) bool {
+	content, err := part.Open()
+	if err != nil {
+		return true
+	}
+	defer content.Close()
+	decoder := xml.NewDecoder(content)
+	decoder.CharsetReader = charset.NewReaderLabel
+	for err == nil {
+		_, err = decoder.Token()
+	}
+	return !errors.Is(err, io.EOF)
+}
+
+func readSelectedSheet(path string, table *table) error {
+	workbook, err := excelize.OpenFile(path, excelize.Options{UnzipSizeLimit: MaxUnpackedBytes, UnzipXMLSizeLimit: maxInMemoryPartBytes})
 	if workbook != nil {
 		defer workbook.Close()
 	}
@@ -65,33 +97,6 @@ func readWorkbook(file *os.File, table *table) error {
 		}
 		return formatStoredNumber(column, text)
 	})
-}
-
-// checkUnpackedSize trusts the archive's directory, because archive/zip refuses a part that outgrows its stated size.
-func checkUnpackedSize(file *os.File) error {
-	info, err := file.Stat()
-	if err != nil {
-		return fmt.Errorf("read size of workbook: %w", err)
-	}
-	archive, err := zip.NewReader(file, info.Size())
-	if err != nil {
-		return errUnreadableWorkbook
-	}
-	var unpackedBytes, inMemoryBytes uint64
-	for _, part := range archive.File {
-		if unpackedBytes += min(part.UncompressedSize64, MaxUnpackedBytes+1); unpackedBytes > MaxUnpackedBytes {
-			return apperror.TooLarge("the workbook exceeds the limit of 500 MB unpacked")
-		}
-		name := strings.ToLower(part.Name)
-		isStreamed := strings.HasPrefix(name, "xl/worksheets/sheet") || name == "xl/sharedstrings.xml"
-		if !isStreamed || part.UncompressedSize64 <= maxInMemoryPartBytes {
-			inMemoryBytes += part.UncompressedSize64
-		}
-	}
-	if inMemoryBytes > maxInMemoryBytes {
-		return apperror.TooLarge("the workbook exceeds the limit of 50 MB of pictures, styles and other sheets; save the rows as a new workbook")
-	}
-	return nil
 }
 
 // selectSheet returns the one visible sheet that has the required columns or, failing that, the closest.

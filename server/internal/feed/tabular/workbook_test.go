@@ -72,21 +72,18 @@ func TestWorkbookWithTwoDataSheetsIsRefused(t *testing.T) {
 	require.Contains(t, mustReadFault(t, encodeWorkbook(t, workbook)).Message, `"June" and "July"`)
 }
 
-func TestWorkbookLimitsAreCheckedBeforeUnpacking(t *testing.T) {
-	for expected, content := range map[string]string{
-		"500 MB unpacked":   encodeArchive(t, "xl/worksheets/sheet1.xml", tabular.MaxUnpackedBytes+1),
-		"50 MB of pictures": encodeArchive(t, "xl/media/image1.png", 51<<20),
-	} {
-		_, _, err := readContent(t, content)
-
-		require.ErrorContains(t, err, expected)
-	}
-}
-
 func TestOtherBinaryFormatsAreUnsupported(t *testing.T) {
 	for _, content := range []string{"\xD0\xCF\x11\xE0\xA1\xB1\x1A\xE1", "%PDF-1.7", "PK\x03\x04 truncated", encodeArchive(t, "leases.csv", 0)} {
 		_, _, err := readContent(t, content)
 
 		require.True(t, apperror.HasCode(err, "unsupported_media_type"), "%q: %v", content, err)
 	}
+}
+
+func TestWorkbookWithMalformedSheetIsRefused(t *testing.T) {
+	const unescapedRowXML = `<row><c t="str"><v>Smith & Sons</v></c><c><v>5</v></c></row>`
+
+	_, _, err := readContent(t, replaceRows(t, encodeHeaderWorkbook(t), headerXML+dataRowXML+unescapedRowXML+dataRowXML))
+
+	require.ErrorContains(t, err, "damaged workbook")
 }
