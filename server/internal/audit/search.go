@@ -34,7 +34,7 @@ var newestFirst = paging.Order[model.AuditEntry, time.Time]{
 func Search(db *gorm.DB, providerID uuid.UUID, filter Filter, page paging.Request) (paging.Page[model.AuditEntry], error) {
 	query := db.Where("provider_id = ?", providerID)
 	for word := range strings.FieldsSeq(filter.Text) {
-		query = query.Where(searchText+" ILIKE ?", database.BuildContainsPattern(word))
+		query = query.Where(database.BuildSearchCondition(searchText, word))
 	}
 	if filter.ActorType != "" {
 		query = query.Where("actor_type = ?", filter.ActorType)

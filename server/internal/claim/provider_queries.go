@@ -117,7 +117,7 @@ func (f Filter) apply(query *gorm.DB) *gorm.DB {
 		query = query.Where("c.state = ?", f.State)
 	}
 	if f.CategoryName != "" {
-		query = query.Where("lower(category.name) = lower(?)", f.CategoryName)
+		query = query.Where("lower(c.category_name) = lower(?)", f.CategoryName)
 	}
 	if f.IDs != nil {
 		query = query.Where("c.id = ANY(?)", database.Array(f.IDs))

@@ -2,12 +2,12 @@ package lease
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"novalane/server/internal/database"
 	"novalane/server/internal/model"
@@ -17,10 +17,10 @@ import (
 // MaxMatchCount bounds the work of FindMatches.
 const MaxMatchCount = 200
 
-// These conditions repeat the expressions of the trigram indexes leases_search_idx and drivers_search_idx.
+// These are the expressions of the trigram indexes leases_search_idx and drivers_search_idx.
 const (
-	leaseCondition  = `replace(l.lease_ref || '|' || l.rego, ' ', '') ILIKE @lease_pattern`
-	driverCondition = `(coalesce(d.name, '') || '|' || coalesce(d.email, '') || '|' || d.driver_ref) ILIKE @driver_pattern`
+	leaseText  = `replace(l.lease_ref || '|' || l.rego, ' ', '')`
+	driverText = `(coalesce(d.name, '') || '|' || coalesce(d.email, '') || '|' || d.driver_ref)`
 )
 
 // Row is a lease with its driver's details.
@@ -43,7 +43,8 @@ type Matches struct {
 }
 
 // FindMatches returns the provider's leases whose reference, rego, or driver's name, email or reference contains text.
-// Case is ignored, and so are spaces in a lease reference or rego. A driver's whole email matches that driver alone.
+// One or two letters or digits must start a word. Case is ignored, and so are spaces in a lease reference or rego.
+// A driver's whole email matches that driver alone.
 func (s *Service) FindMatches(ctx context.Context, providerID uuid.UUID, text string) (Matches, error) {
 	if strings.Contains(text, "@") {
 		if matches, err := s.findByEmail(ctx, providerID, text); err != nil || len(matches.LeaseIDs) > 0 {
@@ -51,11 +52,12 @@ func (s *Service) FindMatches(ctx context.Context, providerID uuid.UUID, text st
 		}
 	}
 	leaseIDs := []uuid.UUID{}
+	leaseCondition, driverCondition := buildConditions(text)
 	err := s.DB.WithContext(ctx).Raw(`
-		(SELECT l.id FROM leases l WHERE l.provider_id = @provider_id AND `+leaseCondition+` LIMIT @limit)
+		(SELECT l.id FROM leases l WHERE l.provider_id = ? AND ? LIMIT ?)
 		UNION
-		(SELECT l.id FROM drivers d JOIN leases l ON l.driver_id = d.id WHERE d.provider_id = @provider_id AND `+driverCondition+` LIMIT @limit)`,
-		buildPatterns(text), sql.Named("provider_id", providerID), sql.Named("limit", MaxMatchCount+1)).Scan(&leaseIDs).Error
+		(SELECT l.id FROM drivers d JOIN leases l ON l.driver_id = d.id WHERE d.provider_id = ? AND ? LIMIT ?)`,
+		providerID, leaseCondition, MaxMatchCount+1, providerID, driverCondition, MaxMatchCount+1).Scan(&leaseIDs).Error
 	if err != nil {
 		return Matches{}, fmt.Errorf("search leases of provider %s: %w", providerID, err)
 	}
@@ -83,7 +85,8 @@ func (s *Service) Search(ctx context.Context, providerID uuid.UUID, text string,
 	}
 	if matches.IsPartial {
 		// Common text fills a page sooner by a scan in order than by collecting and sorting every match.
-		return paging.Find(query.Where("("+leaseCondition+" OR "+driverCondition+")", buildPatterns(text)), page, byReference)
+		leaseCondition, driverCondition := buildConditions(text)
+		return paging.Find(query.Where("(? OR ?)", leaseCondition, driverCondition), page, byReference)
 	}
 	return paging.Find(query.Where("l.id = ANY(?)", database.Array(matches.LeaseIDs)), page, byReference)
 }
@@ -95,11 +98,8 @@ func (s *Service) FindRow(ctx context.Context, providerID, leaseID uuid.UUID) (R
 	return row, database.WrapLookupError(err, "lease", leaseID)
 }
 
-func buildPatterns(text string) map[string]any {
-	return map[string]any{
-		"lease_pattern":  database.BuildContainsPattern(strings.ReplaceAll(text, " ", "")),
-		"driver_pattern": database.BuildContainsPattern(text),
-	}
+func buildConditions(text string) (leaseCondition, driverCondition clause.Expr) {
+	return database.BuildSearchCondition(leaseText, strings.ReplaceAll(text, " ", "")), database.BuildSearchCondition(driverText, text)
 }
 
 func (s *Service) selectRows(ctx context.Context, providerID uuid.UUID) *gorm.DB {

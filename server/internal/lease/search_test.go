@@ -45,3 +45,22 @@ func TestWholeEmailMatchesNoLeaseOfAnotherProvider(t *testing.T) {
 
 	require.Empty(t, findMatchingLeaseIDs(environment, environment.CreateProvider(), "sam@example.com"))
 }
+
+func TestTwoCharactersMatchOnlyStartOfWord(t *testing.T) {
+	environment := testsupport.NewEnvironment(t)
+	provider := environment.CreateProvider()
+	leaseID := createLeaseForEmail(environment, provider, "mai.ng@example.com")
+	createLeaseForEmail(environment, provider, "wong@example.com")
+
+	require.Equal(t, []uuid.UUID{leaseID}, findMatchingLeaseIDs(environment, provider, "Ng"))
+}
+
+func TestPatternCharactersMatchLiterally(t *testing.T) {
+	environment := testsupport.NewEnvironment(t)
+	provider := environment.CreateProvider()
+	createLeaseForEmail(environment, provider, "sam@example.com")
+
+	for _, text := range []string{".*", "(", "[", `\`, `\w`, "%", "?", "s_m", "s%m"} {
+		require.Empty(t, findMatchingLeaseIDs(environment, provider, text), text)
+	}
+}
