@@ -22,11 +22,20 @@ func (s *Service) List(ctx context.Context, scope lease.Scope) ([]Figures, error
 
 // ListFigures is List for a caller that holds db.
 func ListFigures(db *gorm.DB, scope lease.Scope) ([]Figures, error) {
+	categories, err := ListCategories(db, scope)
+	if err != nil {
+		return nil, err
+	}
+	return LoadFigures(db, scope.Provider, getFiguresDate(scope), categories)
+}
+
+// ListCategories returns a lease's categories, the largest budget first.
+func ListCategories(db *gorm.DB, scope lease.Scope) ([]model.BudgetCategory, error) {
 	var categories []model.BudgetCategory
 	if err := db.Where("lease_id = ?", scope.Lease.ID).Order("annual_budget DESC, name").Find(&categories).Error; err != nil {
 		return nil, fmt.Errorf("read categories of lease %s: %w", scope.Lease.ID, err)
 	}
-	return LoadFigures(db, scope.Provider, getFiguresDate(scope), categories)
+	return categories, nil
 }
 
 // getFiguresDate keeps a closed lease in its last lease year. It steps back a day because leases close on an anniversary.

@@ -20,28 +20,11 @@ import (
 
 const pendingIndexName = "budget_change_requests_pending_key"
 
-// Estimate is the effect of a new budget on each pay, before tax effects.
-type Estimate struct {
-	CurrentDeduction money.Amount
-	NewDeduction     money.Amount
-	DeductionDelta   money.Amount
-	PayFrequency     model.PayFrequency
-}
-
 // CreateInput is a driver's request for a new annual budget.
 type CreateInput struct {
 	CategoryID uuid.UUID
 	NewAnnual  money.Amount
 	Note       string
-}
-
-// EstimateChange returns the estimate for a budget of newAnnual in the driver's category categoryID.
-func (s *Service) EstimateChange(ctx context.Context, viewer lease.Viewer, categoryID uuid.UUID, newAnnual money.Amount) (Estimate, error) {
-	category, scope, err := budget.FindCategory(s.DB.WithContext(ctx), viewer, categoryID)
-	if err != nil {
-		return Estimate{}, err
-	}
-	return calculateEstimate(scope.Lease, category, newAnnual)
 }
 
 // Create stores a pending request. A unique index allows one for each category.
@@ -93,26 +76,4 @@ func (s *Service) buildRequest(scope lease.Scope, category model.BudgetCategory,
 		PreviousAnnual: category.AnnualBudget, NewAnnual: input.NewAnnual, EstDeductionDelta: estimate.DeductionDelta,
 		Note: strings.TrimSpace(input.Note), State: model.RequestPending, CreatedAt: now, UpdatedAt: now,
 	}, nil
-}
-
-func calculateEstimate(leaseRow model.Lease, category model.BudgetCategory, newAnnual money.Amount) (Estimate, error) {
-	if newAnnual.IsNegative() || newAnnual.GreaterThan(budget.MaxAnnualBudget) {
-		return Estimate{}, apperror.InvalidField("new_annual", "budget_out_of_range", "new_annual %s must be from 0 to %s", newAnnual, budget.MaxAnnualBudget)
-	}
-	delta := calculateDelta(category.AnnualBudget, newAnnual, leaseRow.PayFrequency)
-	return Estimate{
-		CurrentDeduction: leaseRow.NextDeductionAmount,
-		NewDeduction:     applyDelta(leaseRow.NextDeductionAmount, delta),
-		DeductionDelta:   delta,
-		PayFrequency:     leaseRow.PayFrequency,
-	}, nil
-}
-
-func calculateDelta(currentAnnual, newAnnual money.Amount, frequency model.PayFrequency) money.Amount {
-	return newAnnual.Sub(currentAnnual).MulRatio(1, frequency.PaysPerYear())
-}
-
-// applyDelta never returns a negative deduction.
-func applyDelta(deduction, delta money.Amount) money.Amount {
-	return money.FromCents(max(deduction.Add(delta).Cents(), 0))
 }

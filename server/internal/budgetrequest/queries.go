@@ -67,6 +67,13 @@ func (s *Service) ListQueue(ctx context.Context, providerID uuid.UUID, state mod
 	return paging.Find(selectProviderRows(s.DB.WithContext(ctx), providerID, state), page, oldestFirst)
 }
 
+// ListHistory is ListQueue with the newest request first.
+func (s *Service) ListHistory(ctx context.Context, providerID uuid.UUID, state model.RequestState, page paging.Request) (paging.Page[ProviderRow], error) {
+	order := oldestFirst
+	order.IsDescending = true
+	return paging.Find(selectProviderRows(s.DB.WithContext(ctx), providerID, state), page, order)
+}
+
 // ListUpdated is ListQueue ordered by least recent update. A nil updatedSince selects all.
 func (s *Service) ListUpdated(ctx context.Context, providerID uuid.UUID, state model.RequestState, updatedSince *time.Time, page paging.Request) (paging.Page[ProviderRow], error) {
 	query := selectProviderRows(s.DB.WithContext(ctx), providerID, state)

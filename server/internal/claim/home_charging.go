@@ -46,7 +46,7 @@ func (s *Service) GetHomeCharging(ctx context.Context, scope lease.Scope) (HomeC
 			break
 		}
 	}
-	charging.SuggestedCategoryID, err = s.suggestCategory(ctx, scope.Lease.ID, receipt.TopicCharging)
+	charging.SuggestedCategoryID, err = s.suggestCategory(ctx, scope, receipt.TopicCharging)
 	return charging, err
 }
 

@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 
 	"novalane/server/internal/apperror"
+	"novalane/server/internal/budget"
 	"novalane/server/internal/lease"
 	"novalane/server/internal/model"
 	"novalane/server/internal/money"
@@ -43,7 +44,7 @@ func (s *Service) CreateUpload(ctx context.Context, scope lease.Scope, image []b
 	if shouldRead {
 		fields = s.readReceipt(ctx, image)
 	}
-	categoryID, err := s.suggestCategory(ctx, scope.Lease.ID, fields.Topic)
+	categoryID, err := s.suggestCategory(ctx, scope, fields.Topic)
 	if err != nil {
 		return UploadResult{}, err
 	}
@@ -112,10 +113,10 @@ func (s *Service) readReceipt(ctx context.Context, image []byte) receipt.Result 
 }
 
 // suggestCategory returns the lease's category for topic, the one with the largest budget if several match.
-func (s *Service) suggestCategory(ctx context.Context, leaseID uuid.UUID, topic receipt.Topic) (*uuid.UUID, error) {
-	var categories []model.BudgetCategory
-	if err := s.DB.WithContext(ctx).Where("lease_id = ?", leaseID).Order("annual_budget DESC, name").Find(&categories).Error; err != nil {
-		return nil, fmt.Errorf("read categories of lease %s: %w", leaseID, err)
+func (s *Service) suggestCategory(ctx context.Context, scope lease.Scope, topic receipt.Topic) (*uuid.UUID, error) {
+	categories, err := budget.ListCategories(s.DB.WithContext(ctx), scope)
+	if err != nil {
+		return nil, err
 	}
 	for _, category := range categories {
 		if topic.MatchesCategory(category.Name) {

@@ -2,7 +2,6 @@ package jobs_test
 
 import (
 	"context"
-	"log/slog"
 	"testing"
 	"time"
 
@@ -10,28 +9,25 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"novalane/server/internal/civildate"
-	"novalane/server/internal/jobs"
 	"novalane/server/internal/model"
 	"novalane/server/internal/testsupport/apitest"
 )
 
 type fixture struct {
 	*apitest.Server
-	lease  model.Lease
-	runner *jobs.Runner
+	lease model.Lease
 }
 
 func newFixture(t *testing.T, overrides ...func(*model.Lease)) fixture {
 	server := apitest.NewServer(t)
-	runner := &jobs.Runner{DB: server.DB, Clock: server.Clock, Logger: slog.Default(), Services: server.Application.Services}
-	return fixture{Server: server, lease: server.CreateAccount(overrides...).Lease, runner: runner}
+	return fixture{Server: server, lease: server.CreateAccount(overrides...).Lease}
 }
 
 // runAtNineOn runs the jobs at 9:00 in Sydney's standard time, which is 10:00 in summer, on each date.
 func (f fixture) runAtNineOn(dates ...string) {
 	for _, date := range dates {
 		f.SetTime(date + "T09:00:00+10:00")
-		require.NoError(f.T, f.runner.RunAll(f.T.Context()))
+		require.NoError(f.T, f.Application.Jobs.RunAll(f.T.Context()))
 	}
 }
 
@@ -78,7 +74,7 @@ func TestNothingIsSentBeforeNineInProviderZone(t *testing.T) {
 	f := newFixture(t, withRegistrationDue("2027-02-01"))
 	f.SetTime("2027-01-11T08:59:00+11:00")
 
-	require.NoError(t, f.runner.RunAll(t.Context()))
+	require.NoError(t, f.Application.Jobs.RunAll(t.Context()))
 
 	require.Empty(t, f.listSent())
 }
@@ -132,7 +128,7 @@ func TestConcurrentRunsSendEachNotificationOnce(t *testing.T) {
 
 	var group errgroup.Group
 	for range 4 {
-		group.Go(func() error { return f.runner.RunAll(t.Context()) })
+		group.Go(func() error { return f.Application.Jobs.RunAll(t.Context()) })
 	}
 
 	require.NoError(t, group.Wait())
@@ -144,7 +140,7 @@ func TestRunStartsJobsWithoutWaitingForSchedule(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	var group errgroup.Group
 
-	group.Go(func() error { f.runner.Run(ctx); return nil })
+	group.Go(func() error { f.Application.Jobs.Run(ctx); return nil })
 
 	require.Eventually(t, func() bool { return f.CountRows("notifications") == 1 }, 30*time.Second, 20*time.Millisecond)
 	cancel()

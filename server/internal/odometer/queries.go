@@ -1,14 +1,12 @@
 package odometer
 
 import (
-	"cmp"
 	"context"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
 
-	"novalane/server/internal/apperror"
 	"novalane/server/internal/civildate"
 	"novalane/server/internal/lease"
 	"novalane/server/internal/model"
@@ -54,16 +52,19 @@ func (s *Service) ListUpdated(ctx context.Context, providerID uuid.UUID, updated
 
 // selectPage uses the date of a page's last reading as the cursor, since a lease has one reading a day.
 func selectPage(readings []Reading, request paging.Request) (paging.Page[Reading], error) {
+	limit, err := request.GetLimit()
+	if err != nil {
+		return paging.Page[Reading]{}, err
+	}
 	items := slices.Clone(readings)
 	slices.Reverse(items)
 	if request.Cursor != "" {
 		lastDate, err := civildate.Parse(request.Cursor)
 		if err != nil {
-			return paging.Page[Reading]{}, apperror.InvalidField("cursor", "invalid_request", "cursor is not a next_cursor of this list")
+			return paging.Page[Reading]{}, paging.ErrInvalidCursor
 		}
 		items = slices.DeleteFunc(items, func(reading Reading) bool { return !reading.Date.Before(lastDate) })
 	}
-	limit := cmp.Or(request.Limit, paging.DefaultLimit)
 	if len(items) <= limit {
 		return paging.Page[Reading]{Items: items}, nil
 	}

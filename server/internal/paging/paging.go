@@ -2,6 +2,7 @@
 package paging
 
 import (
+	"cmp"
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
@@ -18,10 +19,21 @@ const (
 	MaxLimit     = 200
 )
 
+// ErrInvalidCursor refuses a cursor that the list did not issue.
+var ErrInvalidCursor = apperror.InvalidField("cursor", "invalid_request", "cursor is not a next_cursor of this list")
+
 // Request selects a page. The zero value selects the first DefaultLimit items.
 type Request struct {
 	Cursor string
 	Limit  int
+}
+
+// GetLimit returns the number of items in the page, and refuses one past MaxLimit.
+func (r Request) GetLimit() (int, error) {
+	if r.Limit < 0 || r.Limit > MaxLimit {
+		return 0, apperror.InvalidField("limit", "invalid_request", "limit must be from 1 to %d", MaxLimit)
+	}
+	return cmp.Or(r.Limit, DefaultLimit), nil
 }
 
 // Page holds one page of items. NextCursor is nil on the last page.
@@ -46,12 +58,9 @@ type cursor[Key any] struct {
 
 // Find runs query in the given order and returns the page that request selects.
 func Find[Item, Key any](query *gorm.DB, request Request, order Order[Item, Key]) (Page[Item], error) {
-	limit := request.Limit
-	if limit == 0 {
-		limit = DefaultLimit
-	}
-	if limit < 0 || limit > MaxLimit {
-		return Page[Item]{}, apperror.InvalidField("limit", "invalid_request", "limit must be from 1 to %d", MaxLimit)
+	limit, err := request.GetLimit()
+	if err != nil {
+		return Page[Item]{}, err
 	}
 	direction, operator := "ASC", ">"
 	if order.IsDescending {
@@ -60,7 +69,7 @@ func Find[Item, Key any](query *gorm.DB, request Request, order Order[Item, Key]
 	if request.Cursor != "" {
 		position, err := decodeCursor[Key](request.Cursor)
 		if err != nil {
-			return Page[Item]{}, apperror.InvalidField("cursor", "invalid_request", "cursor is not a next_cursor of this list")
+			return Page[Item]{}, ErrInvalidCursor
 		}
 		query = query.Where(fmt.Sprintf("(%s, %s) %s (?, ?)", order.Column, order.IDColumn, operator), position.Key, position.ID)
 	}

@@ -5,7 +5,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"novalane/server/internal/civildate"
 	"novalane/server/internal/money"
 )
 
@@ -34,27 +33,4 @@ type BudgetChangeRequest struct {
 	CreatedAt         time.Time
 	UpdatedAt         time.Time
 	DecidedAt         *time.Time
-}
-
-// OdometerReading is a driver's reading. RemovedAt is set once it is replaced or deleted.
-type OdometerReading struct {
-	ID         uuid.UUID
-	ProviderID uuid.UUID
-	LeaseID    uuid.UUID
-	ReadingKm  int
-	Date       civildate.Date
-	UpdatedAt  time.Time
-	RemovedAt  *time.Time
-}
-
-// Statement is a benefit statement for one period.
-type Statement struct {
-	ID          uuid.UUID
-	ProviderID  uuid.UUID
-	LeaseID     uuid.UUID
-	PeriodStart civildate.Date
-	PeriodEnd   civildate.Date
-	PDFKey      string
-	SizeBytes   int64
-	UpdatedAt   time.Time
 }
