@@ -24,7 +24,7 @@ type controls struct {
 	reader      *fake.StallableReader
 }
 
-func (controls *controls) register() {
+func (controls *controls) registerRoutes() {
 	group := controls.application.Router.Group("/dev", requireLoopback)
 	group.POST("/providers", controls.createProvider)
 	group.GET("/mail", controls.listMail)

@@ -91,7 +91,7 @@ func run(ctx context.Context, options options) error {
 	if err != nil {
 		return err
 	}
-	controls.register()
+	controls.registerRoutes()
 	if options.shouldSeed {
 		dependencies := seed.Dependencies{Services: controls.application.Services, DB: storage.db, Clock: controls.clock}
 		if err := seed.Load(ctx, dependencies, os.Stdout); err != nil {

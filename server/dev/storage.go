@@ -27,7 +27,7 @@ type storage struct {
 
 func openStorage(ctx context.Context, isTemporary bool) (*storage, error) {
 	opened := &storage{isTemporary: isTemporary}
-	if err := opened.allocate(ctx); err != nil {
+	if err := opened.createResources(ctx); err != nil {
 		return nil, err
 	}
 	opened.settings = config.Database{URL: opened.scratch.URL, PoolSize: poolSize}
@@ -43,7 +43,7 @@ func openStorage(ctx context.Context, isTemporary bool) (*storage, error) {
 	return opened, nil
 }
 
-func (s *storage) allocate(ctx context.Context) (err error) {
+func (s *storage) createResources(ctx context.Context) (err error) {
 	if s.isTemporary {
 		if s.scratch, err = scratchdb.CreateTemporary(ctx); err != nil {
 			return err

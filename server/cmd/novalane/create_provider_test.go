@@ -15,7 +15,7 @@ var createProviderArguments = []string{"create-provider", "--name", "Example Lea
 // createProvider returns the stored provider and the printed feed key.
 func (i *installation) createProvider(flags ...string) (created model.Provider, feedKey string) {
 	var output map[string]string
-	require.NoError(i.t, json.Unmarshal(i.run(append(createProviderArguments, flags...)...), &output))
+	require.NoError(i.t, json.Unmarshal(i.runCommand(append(createProviderArguments, flags...)...), &output))
 	require.NoError(i.t, testsupport.OpenDatabase(i.t, i.databaseURL).Take(&created, "id = ?", output["provider_id"]).Error)
 	return created, output["feed_key"]
 }
@@ -53,7 +53,7 @@ func TestMigrateTwiceKeepsData(t *testing.T) {
 	installed := newMigratedInstallation(t)
 	created, _ := installed.createProvider()
 
-	installed.run("migrate")
+	installed.runCommand("migrate")
 
 	require.NoError(t, testsupport.OpenDatabase(t, installed.databaseURL).Take(&created).Error)
 }

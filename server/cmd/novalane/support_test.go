@@ -67,7 +67,7 @@ func newInstallation(t *testing.T) *installation {
 
 func newMigratedInstallation(t *testing.T) *installation {
 	installed := newInstallation(t)
-	installed.run("migrate")
+	installed.runCommand("migrate")
 	return installed
 }
 
@@ -88,8 +88,8 @@ func (i *installation) buildCommand(arguments ...string) *exec.Cmd {
 	return command
 }
 
-// run returns the standard output of a command that must succeed.
-func (i *installation) run(arguments ...string) []byte {
+// runCommand returns the standard output of a command that must succeed.
+func (i *installation) runCommand(arguments ...string) []byte {
 	i.t.Helper()
 	var log bytes.Buffer
 	command := i.buildCommand(arguments...)
@@ -106,8 +106,8 @@ func (i *installation) requireFailure(expectedText string, arguments ...string) 
 	require.Contains(i.t, string(output), expectedText)
 }
 
-// serve starts the server. stop sends SIGTERM, requires a clean exit and JSON in every line of the log, and returns the log.
-func (i *installation) serve() (baseURL string, stop func() string) {
+// startServer starts the server. stop sends SIGTERM, requires a clean exit and JSON in every line of the log, and returns the log.
+func (i *installation) startServer() (baseURL string, stop func() string) {
 	command := i.buildCommand("serve")
 	stderr, err := command.StderrPipe()
 	require.NoError(i.t, err)

@@ -35,7 +35,7 @@ func Ensure(ctx context.Context, suffix string) (Database, error) {
 		return Database{}, errors.New("DATABASE_URL must be a postgres:// URL")
 	}
 	databaseURL.Path = "/" + name
-	err = execute(ctx, "CREATE DATABASE "+pgx.Identifier{name}.Sanitize()+" ENCODING 'UTF8' TEMPLATE template0")
+	err = executeStatement(ctx, "CREATE DATABASE "+pgx.Identifier{name}.Sanitize()+" ENCODING 'UTF8' TEMPLATE template0")
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok && postgresError.Code == duplicateDatabaseCode {
 		err = nil
 	}
@@ -53,16 +53,16 @@ func CreateTemporary(ctx context.Context) (Database, error) {
 // Drop closes the database's connections and drops it.
 // WITH (FORCE) would fail for a role that is not a superuser whenever autovacuum is connected.
 func (d Database) Drop(ctx context.Context) error {
-	err := execute(ctx, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND backend_type = 'client backend'", d.name)
+	err := executeStatement(ctx, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND backend_type = 'client backend'", d.name)
 	if err != nil {
 		return err
 	}
-	return execute(ctx, "DROP DATABASE "+pgx.Identifier{d.name}.Sanitize())
+	return executeStatement(ctx, "DROP DATABASE "+pgx.Identifier{d.name}.Sanitize())
 }
 
 func getServerURL() string { return cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL) }
 
-func execute(ctx context.Context, statement string, arguments ...any) error {
+func executeStatement(ctx context.Context, statement string, arguments ...any) error {
 	connection, err := pgx.Connect(ctx, getServerURL())
 	if err != nil {
 		return err

@@ -54,7 +54,7 @@ func Load(ctx context.Context, dependencies Dependencies, output io.Writer) erro
 		defer dependencies.Clock.Reset()
 		for index, plan := range plans {
 			var err error
-			if feedKeys[index], err = (&loader{Dependencies: dependencies, plan: plan, now: now}).load(ctx); err != nil {
+			if feedKeys[index], err = (&loader{Dependencies: dependencies, plan: plan, now: now}).loadProvider(ctx); err != nil {
 				return fmt.Errorf("seed %s: %w", plan.settings.Name, err)
 			}
 		}
@@ -62,7 +62,7 @@ func Load(ctx context.Context, dependencies Dependencies, output io.Writer) erro
 	return printLogins(output, plans, feedKeys)
 }
 
-func (l *loader) load(ctx context.Context) (feedKey string, err error) {
+func (l *loader) loadProvider(ctx context.Context) (feedKey string, err error) {
 	if feedKey, err = l.createProvider(ctx); err != nil {
 		return "", err
 	}

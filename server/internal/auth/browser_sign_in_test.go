@@ -27,13 +27,13 @@ func (f identityFixture) startBrowserSignIn(provider string) string {
 	return apitest.Decode[api.BrowserSignIn](response, http.StatusOK).AuthorizationURL
 }
 
-func (f identityFixture) authorize(authorizationURL string, account localissuer.Account) string {
+func (f identityFixture) authorizeAccount(authorizationURL string, account localissuer.Account) string {
 	redirectURL, err := f.issuer.Authorize(f.T.Context(), f.Application.Router, authorizationURL, account)
 	require.NoError(f.T, err)
 	return redirectURL
 }
 
-func (f identityFixture) exchange(redirectURL, verifier string) apitest.Response {
+func (f identityFixture) exchangeCode(redirectURL, verifier string) apitest.Response {
 	code, hasCode := strings.CutPrefix(redirectURL, "novalane://oauth?code=")
 	require.True(f.T, hasCode, "redirect: %s", redirectURL)
 	return f.client.Post("/auth/oauth/exchange", api.BrowserCodeExchange{Code: code, CodeVerifier: verifier})
@@ -43,45 +43,45 @@ func TestBrowserFlowSignsDriverIn(t *testing.T) {
 	f := newIdentityFixture(t)
 
 	for _, provider := range []string{"apple", "google"} {
-		f.requireSession(f.exchange(f.authorize(f.startBrowserSignIn(provider), f.trusted), codeVerifier))
+		f.requireSession(f.exchangeCode(f.authorizeAccount(f.startBrowserSignIn(provider), f.trusted), codeVerifier))
 	}
 }
 
 func TestBrowserFlowAsksToLinkUntrustedEmail(t *testing.T) {
 	f := newIdentityFixture(t)
 
-	f.exchange(f.authorize(f.startBrowserSignIn("apple"), f.untrusted), codeVerifier).RequireStatus(http.StatusAccepted)
+	f.exchangeCode(f.authorizeAccount(f.startBrowserSignIn("apple"), f.untrusted), codeVerifier).RequireStatus(http.StatusAccepted)
 }
 
 func TestCallbackCodeNeedsAppVerifier(t *testing.T) {
 	f := newIdentityFixture(t)
 
-	requireUnauthorized(f.exchange(f.authorize(f.startBrowserSignIn("google"), f.trusted), "another-verifier"))
+	requireUnauthorized(f.exchangeCode(f.authorizeAccount(f.startBrowserSignIn("google"), f.trusted), "another-verifier"))
 }
 
 func TestCallbackCodeIsSingleUse(t *testing.T) {
 	f := newIdentityFixture(t)
-	redirectURL := f.authorize(f.startBrowserSignIn("google"), f.trusted)
-	f.requireSession(f.exchange(redirectURL, codeVerifier))
+	redirectURL := f.authorizeAccount(f.startBrowserSignIn("google"), f.trusted)
+	f.requireSession(f.exchangeCode(redirectURL, codeVerifier))
 
-	requireUnauthorized(f.exchange(redirectURL, codeVerifier))
+	requireUnauthorized(f.exchangeCode(redirectURL, codeVerifier))
 }
 
 func TestCallbackCodeExpiresAfterTwoMinutes(t *testing.T) {
 	f := newIdentityFixture(t)
-	redirectURL := f.authorize(f.startBrowserSignIn("google"), f.trusted)
+	redirectURL := f.authorizeAccount(f.startBrowserSignIn("google"), f.trusted)
 
 	f.Clock.Advance(2 * time.Minute)
 
-	requireUnauthorized(f.exchange(redirectURL, codeVerifier))
+	requireUnauthorized(f.exchangeCode(redirectURL, codeVerifier))
 }
 
 func TestCallbackRefusesReusedState(t *testing.T) {
 	f := newIdentityFixture(t)
 	authorizationURL := f.startBrowserSignIn("apple")
-	f.authorize(authorizationURL, f.trusted)
+	f.authorizeAccount(authorizationURL, f.trusted)
 
-	require.Equal(t, failureRedirect, f.authorize(authorizationURL, f.trusted))
+	require.Equal(t, failureRedirect, f.authorizeAccount(authorizationURL, f.trusted))
 }
 
 func TestCallbackRefusesTokenWithAnotherNonceOrAudience(t *testing.T) {
@@ -90,7 +90,7 @@ func TestCallbackRefusesTokenWithAnotherNonceOrAudience(t *testing.T) {
 		for _, parameter := range []string{"nonce=", "client_id="} {
 			authorizationURL := strings.Replace(f.startBrowserSignIn(provider), parameter, parameter+"another", 1)
 
-			require.Equal(t, failureRedirect, f.authorize(authorizationURL, f.trusted), "%s %s", provider, parameter)
+			require.Equal(t, failureRedirect, f.authorizeAccount(authorizationURL, f.trusted), "%s %s", provider, parameter)
 		}
 	}
 }

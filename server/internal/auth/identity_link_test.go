@@ -26,7 +26,7 @@ func TestMicrosoftEmailWithoutDomainOwnerClaimStartsNoSession(t *testing.T) {
 func TestLinkedIdentitySignsInWithoutCode(t *testing.T) {
 	f := newIdentityFixture(t)
 	for _, provider := range providerNames {
-		f.requireSession(f.link(f.requestLinkToken(provider), f.email, f.requestCode(f.email)))
+		f.requireSession(f.linkIdentity(f.requestLinkToken(provider), f.email, f.requestCode(f.email)))
 
 		f.requireSession(f.signInAs(provider, f.untrusted, nil))
 	}
@@ -34,7 +34,7 @@ func TestLinkedIdentitySignsInWithoutCode(t *testing.T) {
 
 func TestLinkCoversOnlyItsOwnSubjectAndIssuer(t *testing.T) {
 	f := newIdentityFixture(t)
-	f.requireSession(f.link(f.requestLinkToken("microsoft"), f.email, f.requestCode(f.email)))
+	f.requireSession(f.linkIdentity(f.requestLinkToken("microsoft"), f.email, f.requestCode(f.email)))
 	otherIssuer := strings.Replace(f.issuer.Endpoints["microsoft"].Issuer, "{tenantid}", "another-tenant", 1)
 
 	f.signInAs("microsoft", localissuer.Account{Email: f.email, Subject: "another"}, nil).RequireStatus(http.StatusAccepted)
@@ -46,7 +46,7 @@ func TestWrongCodeLinksNothing(t *testing.T) {
 	f := newIdentityFixture(t)
 	f.requestCode(f.email)
 
-	requireUnauthorized(f.link(f.requestLinkToken("apple"), f.email, wrongCode))
+	requireUnauthorized(f.linkIdentity(f.requestLinkToken("apple"), f.email, wrongCode))
 
 	f.signInAs("apple", f.untrusted, nil).RequireStatus(http.StatusAccepted)
 }
@@ -55,18 +55,18 @@ func TestLinkTokenSurvivesWrongCodeAndUnknownAddress(t *testing.T) {
 	f := newIdentityFixture(t)
 	linkToken := f.requestLinkToken("apple")
 
-	requireUnauthorized(f.link(linkToken, f.email, wrongCode))
-	f.link(linkToken, "unknown@example.com", f.requestCode("unknown@example.com")).RequireError(http.StatusNotFound, "no_lease")
+	requireUnauthorized(f.linkIdentity(linkToken, f.email, wrongCode))
+	f.linkIdentity(linkToken, "unknown@example.com", f.requestCode("unknown@example.com")).RequireError(http.StatusNotFound, "no_lease")
 
-	f.requireSession(f.link(linkToken, f.email, f.requestCode(f.email)))
+	f.requireSession(f.linkIdentity(linkToken, f.email, f.requestCode(f.email)))
 }
 
 func TestLinkTokenIsSingleUse(t *testing.T) {
 	f := newIdentityFixture(t)
 	linkToken := f.requestLinkToken("apple")
-	f.requireSession(f.link(linkToken, f.email, f.requestCode(f.email)))
+	f.requireSession(f.linkIdentity(linkToken, f.email, f.requestCode(f.email)))
 
-	f.link(linkToken, f.email, f.requestCode(f.email)).RequireError(http.StatusUnprocessableEntity, "link_expired")
+	f.linkIdentity(linkToken, f.email, f.requestCode(f.email)).RequireError(http.StatusUnprocessableEntity, "link_expired")
 }
 
 func TestLinkTokenExpiresAfterThirtyMinutes(t *testing.T) {
@@ -75,23 +75,23 @@ func TestLinkTokenExpiresAfterThirtyMinutes(t *testing.T) {
 
 	f.Clock.Advance(30 * time.Minute)
 
-	f.link(linkToken, f.email, f.requestCode(f.email)).RequireError(http.StatusUnprocessableEntity, "link_expired")
+	f.linkIdentity(linkToken, f.email, f.requestCode(f.email)).RequireError(http.StatusUnprocessableEntity, "link_expired")
 }
 
 func TestNonceIsNotALinkToken(t *testing.T) {
 	f := newIdentityFixture(t)
 	nonce := f.buildSignIn("apple", f.untrusted, nil).Nonce
 
-	f.link(nonce, f.email, f.requestCode(f.email)).RequireError(http.StatusUnprocessableEntity, "link_expired")
+	f.linkIdentity(nonce, f.email, f.requestCode(f.email)).RequireError(http.StatusUnprocessableEntity, "link_expired")
 }
 
 func TestIdentityOfFormerDriverLinksToNewDriver(t *testing.T) {
 	f := newIdentityFixture(t)
-	f.requireSession(f.link(f.requestLinkToken("apple"), f.email, f.requestCode(f.email)))
+	f.requireSession(f.linkIdentity(f.requestLinkToken("apple"), f.email, f.requestCode(f.email)))
 	f.closeLease("2026-01-01")
 	newDriver := f.CreateAccount().Driver
 
-	f.link(f.requestLinkToken("apple"), *newDriver.Email, f.requestCode(*newDriver.Email)).RequireStatus(http.StatusOK)
+	f.linkIdentity(f.requestLinkToken("apple"), *newDriver.Email, f.requestCode(*newDriver.Email)).RequireStatus(http.StatusOK)
 
 	require.Equal(t, newDriver.ID, apitest.Decode[api.Session](f.signInAs("apple", f.untrusted, nil), http.StatusOK).DriverID)
 }

@@ -55,7 +55,7 @@ func (f identityFixture) requestLinkToken(provider string) string {
 	return apitest.Decode[api.LinkChallenge](f.signInAs(provider, f.untrusted, nil), http.StatusAccepted).LinkToken
 }
 
-func (f identityFixture) link(linkToken, email, code string) apitest.Response {
+func (f identityFixture) linkIdentity(linkToken, email, code string) apitest.Response {
 	return f.client.Post("/auth/oauth/link", api.IdentityLink{LinkToken: linkToken, Email: email, Code: code})
 }
 

@@ -20,7 +20,7 @@ var (
 	refusal  = api.BudgetRequestDecision{State: "declined", Reason: new("Wait for the annual review")}
 )
 
-func (f fixture) decide(requestID uuid.UUID, decision api.BudgetRequestDecision) apitest.Response {
+func (f fixture) decideRequest(requestID uuid.UUID, decision api.BudgetRequestDecision) apitest.Response {
 	return f.Feed.Post("/feed/budget-requests/"+requestID.String()+"/decision", decision)
 }
 
@@ -35,7 +35,7 @@ func (f fixture) getDeduction() string {
 func TestApprovalSetsBudgetAndDeduction(t *testing.T) {
 	f := newFixture(t)
 
-	f.decide(f.createRequest("3900"), approval).RequireStatus(http.StatusOK)
+	f.decideRequest(f.createRequest("3900"), approval).RequireStatus(http.StatusOK)
 
 	require.Equal(t, "3900.00", f.getAnnualBudget())
 	require.Equal(t, "660.00", f.getDeduction())
@@ -44,7 +44,7 @@ func TestApprovalSetsBudgetAndDeduction(t *testing.T) {
 func TestApprovalWithoutAmountLeavesDeduction(t *testing.T) {
 	f := newFixture(t)
 
-	f.decide(f.createRequest("3900"), api.BudgetRequestDecision{State: "approved"}).RequireStatus(http.StatusOK)
+	f.decideRequest(f.createRequest("3900"), api.BudgetRequestDecision{State: "approved"}).RequireStatus(http.StatusOK)
 
 	require.Equal(t, "612.40", f.getDeduction())
 }
@@ -52,7 +52,7 @@ func TestApprovalWithoutAmountLeavesDeduction(t *testing.T) {
 func TestApprovalLeavesSpendSnapshotAndImportedBudget(t *testing.T) {
 	f := newFixture(t)
 
-	f.decide(f.createRequest("3900"), approval).RequireStatus(http.StatusOK)
+	f.decideRequest(f.createRequest("3900"), approval).RequireStatus(http.StatusOK)
 
 	var category model.BudgetCategory
 	require.NoError(t, f.DB.Take(&category).Error)
@@ -63,7 +63,7 @@ func TestApprovalLeavesSpendSnapshotAndImportedBudget(t *testing.T) {
 func TestApprovalRefusesNegativeDeduction(t *testing.T) {
 	f := newFixture(t)
 
-	response := f.decide(f.createRequest("3900"), api.BudgetRequestDecision{State: "approved", NextDeductionAmount: new(money.MustParse("-1"))})
+	response := f.decideRequest(f.createRequest("3900"), api.BudgetRequestDecision{State: "approved", NextDeductionAmount: new(money.MustParse("-1"))})
 
 	response.RequireError(http.StatusUnprocessableEntity, "amount_out_of_range")
 }
@@ -71,14 +71,14 @@ func TestApprovalRefusesNegativeDeduction(t *testing.T) {
 func TestApprovalOfLowerBudgetRaisesAlert(t *testing.T) {
 	f := newFixture(t)
 
-	f.decide(f.createRequest("300"), approval).RequireStatus(http.StatusOK)
+	f.decideRequest(f.createRequest("300"), approval).RequireStatus(http.StatusOK)
 
 	require.Equal(t, "Fuel is over budget", f.ListNotifications()[1].Title)
 }
 
 func TestApprovalIsAuditedWithOldAndNewValues(t *testing.T) {
 	f := newFixture(t)
-	f.decide(f.createRequest("3900"), approval)
+	f.decideRequest(f.createRequest("3900"), approval)
 
 	var entry model.AuditEntry
 	require.NoError(t, f.DB.Take(&entry, "action = 'budget_request.approved'").Error)
@@ -93,7 +93,7 @@ func TestApprovalIsAuditedWithOldAndNewValues(t *testing.T) {
 func TestDeclineKeepsBudgetAndShowsReason(t *testing.T) {
 	f := newFixture(t)
 
-	f.decide(f.createRequest("3900"), refusal).RequireStatus(http.StatusOK)
+	f.decideRequest(f.createRequest("3900"), refusal).RequireStatus(http.StatusOK)
 
 	require.Equal(t, "2600.00", f.getAnnualBudget())
 	require.Equal(t, new("Wait for the annual review"), f.listRequests("")[0].Reason)
@@ -102,7 +102,7 @@ func TestDeclineKeepsBudgetAndShowsReason(t *testing.T) {
 func TestDecisionNotifiesUnderBudget(t *testing.T) {
 	f := newFixture(t)
 
-	f.decide(f.createRequest("3900"), refusal)
+	f.decideRequest(f.createRequest("3900"), refusal)
 
 	notifications := f.ListNotifications()
 	require.Len(t, notifications, 1)
@@ -112,7 +112,7 @@ func TestDecisionNotifiesUnderBudget(t *testing.T) {
 
 func TestDecisionAllowsNewRequest(t *testing.T) {
 	f := newFixture(t)
-	f.decide(f.createRequest("3900"), refusal)
+	f.decideRequest(f.createRequest("3900"), refusal)
 
 	newerID := f.createRequest("3000")
 
@@ -124,7 +124,7 @@ func TestConcurrentDecisionsHaveOneWinner(t *testing.T) {
 	requestID := f.createRequest("3900")
 
 	statuses := apitest.SendConcurrently(2, func(index int) apitest.Response {
-		return f.decide(requestID, []api.BudgetRequestDecision{approval, refusal}[index])
+		return f.decideRequest(requestID, []api.BudgetRequestDecision{approval, refusal}[index])
 	})
 
 	require.Equal(t, []int{200, 409}, statuses)
@@ -137,14 +137,14 @@ func TestOtherProviderCannotReachRequest(t *testing.T) {
 	requestID := f.createRequest("3900")
 	other := addAccount(f.Server)
 
-	other.decide(requestID, approval).RequireError(http.StatusNotFound, "not_found")
+	other.decideRequest(requestID, approval).RequireError(http.StatusNotFound, "not_found")
 	require.Empty(t, apitest.Get[api.FeedBudgetRequestList](other.Feed, "/feed/budget-requests").Items)
 }
 
 func TestFeedFiltersRequestsByStateAndUpdateTime(t *testing.T) {
 	f := newFixture(t)
 	declinedID := f.createRequest("3900")
-	f.decide(declinedID, refusal)
+	f.decideRequest(declinedID, refusal)
 	f.SetTime("2027-01-12T00:00:00Z")
 	pendingID := f.createRequest("3000")
 
@@ -169,7 +169,7 @@ func TestApprovalPublishesEveryFigureItChanges(t *testing.T) {
 	f := newFixture(t)
 	requestID := f.createRequest("3900")
 
-	topics := f.RecordTopics(f.Driver.ID, func() { f.decide(requestID, approval) })
+	topics := f.RecordTopics(f.Driver.ID, func() { f.decideRequest(requestID, approval) })
 
 	require.Subset(t, topics, []live.Topic{live.TopicBudgetRequests, live.TopicBudgets, live.TopicLease})
 }

@@ -16,7 +16,7 @@ func TestImageIsServedToDriverAndProvider(t *testing.T) {
 	photo := apitest.GenerateJPEG(t)
 	body := f.buildClaim("82.40", "2027-01-09")
 	body.ImageKey = f.Client.UploadImage(photo)
-	path := "/claims/" + f.submit(body).ID.String() + "/image"
+	path := "/claims/" + f.submitClaim(body).ID.String() + "/image"
 
 	require.Equal(t, photo, f.Client.Get(path).Body)
 	require.Equal(t, photo, f.Feed.Get("/feed"+path).Body)

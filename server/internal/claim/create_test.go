@@ -14,7 +14,7 @@ import (
 func TestCreateClaimStartsSubmittedWithOneEvent(t *testing.T) {
 	f := newFixture(t)
 
-	submitted := f.submit(f.buildClaim("82.4", "2027-01-09"))
+	submitted := f.submitClaim(f.buildClaim("82.4", "2027-01-09"))
 
 	require.Equal(t, model.ClaimSubmitted, submitted.State)
 	require.Equal(t, "82.40", submitted.Amount.String())
@@ -33,8 +33,8 @@ func TestCreateClaimSendsNoNotification(t *testing.T) {
 func TestCreateClaimAcceptsValuesAtLimits(t *testing.T) {
 	f := newFixture(t)
 
-	f.submit(f.buildClaim("0.01", "2027-01-10"))
-	f.submit(f.buildClaim("10000", "2026-01-10"))
+	f.submitClaim(f.buildClaim("0.01", "2027-01-10"))
+	f.submitClaim(f.buildClaim("10000", "2026-01-10"))
 
 	require.Equal(t, 2, f.CountRows("claims"))
 }
@@ -57,7 +57,7 @@ func TestCreateClaimRefusesValuesPastLimits(t *testing.T) {
 func TestCreateClaimAcceptsAmountAboveBalance(t *testing.T) {
 	f := newFixture(t)
 
-	f.submit(f.buildClaim("1500", "2027-01-09"))
+	f.submitClaim(f.buildClaim("1500", "2027-01-09"))
 
 	require.Equal(t, "-500.00", apitest.Get[api.Balance](f.Client, "/balance").AvailableAfterPending.String())
 }
@@ -79,7 +79,7 @@ func TestTimeZoneHeaderDecidesToday(t *testing.T) {
 
 func TestReceiptDateIsTheSameInEveryTimeZone(t *testing.T) {
 	f := newFixture(t)
-	claimID := f.submit(f.buildClaim("82.40", "2026-08-28")).ID
+	claimID := f.submitClaim(f.buildClaim("82.40", "2026-08-28")).ID
 
 	for _, zone := range []string{"Australia/Perth", "America/Los_Angeles"} {
 		f.Client.Header.Set("Time-Zone", zone)
@@ -90,7 +90,7 @@ func TestReceiptDateIsTheSameInEveryTimeZone(t *testing.T) {
 func TestReplayedClaimReturnsStoredClaim(t *testing.T) {
 	f := newFixture(t)
 	body := f.buildClaim("82.40", "2027-01-09")
-	submitted := f.submit(body)
+	submitted := f.submitClaim(body)
 
 	replayed := apitest.Decode[api.ClaimDetail](f.Client.Post("/claims", body), http.StatusOK)
 
@@ -100,7 +100,7 @@ func TestReplayedClaimReturnsStoredClaim(t *testing.T) {
 func TestReplayedClaimSucceedsAfterRulesWouldRefuseIt(t *testing.T) {
 	f := newFixture(t)
 	body := f.buildClaim("82.40", "2026-01-10")
-	f.submit(body)
+	f.submitClaim(body)
 	f.updateLease("closed_on", "2027-01-10")
 	f.SetTime("2027-01-12T09:00:00+11:00")
 
@@ -131,7 +131,7 @@ func TestClaimBelongsToLeaseOfItsCategory(t *testing.T) {
 	body := f.buildClaim("82.40", "2027-01-09")
 	body.CategoryID = f.CreateCategory(secondLease, "Fuel", "2000", "0").ID
 
-	f.submit(body)
+	f.submitClaim(body)
 
 	require.Len(t, apitest.Get[api.ClaimList](f.Client, "/claims?lease_id="+secondLease.ID.String()).Items, 1)
 	require.Empty(t, apitest.Get[api.ClaimList](f.Client, "/claims?lease_id="+f.Lease.ID.String()).Items)

@@ -78,7 +78,7 @@ func TestRejectionNeedsReason(t *testing.T) {
 	claimID := f.createClaim()
 
 	for _, reason := range []*string{nil, new(" \n")} {
-		f.decide(claimID, api.ClaimDecision{State: "rejected", Reason: reason}).RequireError(http.StatusUnprocessableEntity, "reason_required")
+		f.decideClaim(claimID, api.ClaimDecision{State: "rejected", Reason: reason}).RequireError(http.StatusUnprocessableEntity, "reason_required")
 	}
 }
 

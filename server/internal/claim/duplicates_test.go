@@ -38,7 +38,7 @@ func TestDuplicateByImageComparesContent(t *testing.T) {
 	photo := apitest.GenerateJPEG(t)
 	body := f.buildClaim("82.40", "2027-01-09")
 	body.ImageKey = f.Client.UploadImage(photo)
-	f.submit(body)
+	f.submitClaim(body)
 
 	require.Equal(t, []string{"same_image"}, f.listDuplicateKinds("image_key="+f.Client.UploadImage(photo)))
 	require.Empty(t, f.listDuplicateKinds("image_key="+f.Client.UploadImage(apitest.GenerateJPEG(t))))
@@ -87,7 +87,7 @@ func TestDuplicatesRevealNothingOfAnotherDriver(t *testing.T) {
 func TestFeedFlagsOnlyClaimsWithDuplicates(t *testing.T) {
 	f := newFixture(t)
 	firstID, secondID := f.createClaim(), f.createClaim()
-	uniqueID := f.submit(f.buildClaim("60", "2027-01-09")).ID
+	uniqueID := f.submitClaim(f.buildClaim("60", "2027-01-09")).ID
 
 	flagsByID := map[uuid.UUID]bool{}
 	for _, item := range apitest.Get[api.FeedClaimList](f.Feed, "/feed/claims").Items {

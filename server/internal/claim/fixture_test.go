@@ -48,13 +48,13 @@ func (f fixture) buildClaim(amount, receiptDate string) api.NewClaim {
 	}
 }
 
-func (f fixture) submit(body api.NewClaim) api.ClaimDetail {
+func (f fixture) submitClaim(body api.NewClaim) api.ClaimDetail {
 	return apitest.Decode[api.ClaimDetail](f.Client.Post("/claims", body), http.StatusCreated)
 }
 
 // createClaim submits a claim for 82.40 dated 9 January 2027, and moves it through states.
 func (f fixture) createClaim(states ...string) uuid.UUID {
-	claimID := f.submit(f.buildClaim("82.40", "2027-01-09")).ID
+	claimID := f.submitClaim(f.buildClaim("82.40", "2027-01-09")).ID
 	for _, state := range states {
 		f.changeState(claimID, state).RequireStatus(http.StatusOK)
 	}
@@ -66,10 +66,10 @@ func (f fixture) changeState(claimID uuid.UUID, state string) apitest.Response {
 	if state == "withdrawn" {
 		return f.Client.Post("/claims/"+claimID.String()+"/withdraw", nil)
 	}
-	return f.decide(claimID, api.ClaimDecision{State: state, Reason: new("The receipt is unreadable")})
+	return f.decideClaim(claimID, api.ClaimDecision{State: state, Reason: new("The receipt is unreadable")})
 }
 
-func (f fixture) decide(claimID uuid.UUID, decision api.ClaimDecision) apitest.Response {
+func (f fixture) decideClaim(claimID uuid.UUID, decision api.ClaimDecision) apitest.Response {
 	return f.Feed.Post("/feed/claims/"+claimID.String()+"/decision", decision)
 }
 

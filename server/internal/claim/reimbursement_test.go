@@ -24,7 +24,7 @@ func (f fixture) setBalanceSnapshot(available, asOf string) {
 }
 
 func (f fixture) reimburseOn(claimID uuid.UUID, paidOn string) apitest.Response {
-	return f.decide(claimID, api.ClaimDecision{State: "reimbursed", PaidOn: new(civildate.MustParse(paidOn))})
+	return f.decideClaim(claimID, api.ClaimDecision{State: "reimbursed", PaidOn: new(civildate.MustParse(paidOn))})
 }
 
 func TestUnpaidClaimIsPendingAndLeavesBalance(t *testing.T) {
@@ -86,7 +86,7 @@ func TestReimbursementRefusesFuturePaidOn(t *testing.T) {
 
 func TestReimbursementRaisesBudgetAlert(t *testing.T) {
 	f := newFixture(t)
-	claimID := f.submit(f.buildClaim("2300", "2027-01-09")).ID
+	claimID := f.submitClaim(f.buildClaim("2300", "2027-01-09")).ID
 	f.changeState(claimID, "approved").RequireStatus(http.StatusOK)
 
 	f.changeState(claimID, "reimbursed").RequireStatus(http.StatusOK)

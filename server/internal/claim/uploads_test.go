@@ -70,7 +70,7 @@ func TestClaimKeepsDriverValuesBesideValuesRead(t *testing.T) {
 	body := f.buildClaim("82.40", "2027-01-08")
 	body.ImageKey = f.uploadAndRead().ImageKey
 
-	submitted := f.submit(body)
+	submitted := f.submitClaim(body)
 
 	require.Equal(t, "82.40", submitted.Amount.String())
 	require.Equal(t, "2027-01-08", submitted.ReceiptDate.String())
@@ -122,7 +122,7 @@ func TestUploadReturnsImageKeyWhenReaderTimesOut(t *testing.T) {
 	body.ImageKey = f.uploadAndRead().ImageKey
 
 	require.InDelta(t, 8, (<-timeouts).Seconds(), 1)
-	require.Nil(t, f.submit(body).OCRAmount)
+	require.Nil(t, f.submitClaim(body).OCRAmount)
 }
 
 func TestUploadsHoldNoConnectionWhileReading(t *testing.T) {

@@ -18,7 +18,7 @@ func TestTopicReachesSocketOnAnotherInstance(t *testing.T) {
 	account := server.CreateAccount()
 	socket := openSocket(server.StartSecondInstance(), account.Client)
 
-	publish(server, account.Driver.ID, live.TopicClaims)
+	publishTopic(server, account.Driver.ID, live.TopicClaims)
 
 	require.Equal(t, "claims", socket.readTopic())
 }
@@ -28,9 +28,9 @@ func TestSocketGetsOnlyTopicsOfItsDriverAndProvider(t *testing.T) {
 	account, otherAccount := server.CreateAccount(), server.CreateAccount()
 	socket := openSocket(server, account.Client)
 
-	publish(server, server.CreateDriver(account.Provider).ID, live.TopicClaims)
-	publish(server, otherAccount.Provider.ID, live.TopicBalance)
-	publish(server, account.Provider.ID, live.TopicLease)
+	publishTopic(server, server.CreateDriver(account.Provider).ID, live.TopicClaims)
+	publishTopic(server, otherAccount.Provider.ID, live.TopicBalance)
+	publishTopic(server, account.Provider.ID, live.TopicLease)
 
 	require.Equal(t, "lease", socket.readTopic())
 }
@@ -43,7 +43,7 @@ func TestRolledBackTopicIsNotSent(t *testing.T) {
 	require.NoError(t, live.Publish(tx, account.Driver.ID, live.TopicClaims))
 
 	require.NoError(t, tx.Rollback().Error)
-	publish(server, account.Driver.ID, live.TopicBalance)
+	publishTopic(server, account.Driver.ID, live.TopicBalance)
 
 	require.Equal(t, "balance", socket.readTopic())
 }
@@ -64,7 +64,7 @@ func TestSignOutClosesOnlyItsSocketOnAnotherInstance(t *testing.T) {
 	account.Client.Post("/auth/logout", nil).RequireStatus(http.StatusNoContent)
 
 	socket.requireClosed(4401)
-	publish(server, account.Driver.ID, live.TopicClaims)
+	publishTopic(server, account.Driver.ID, live.TopicClaims)
 	require.Equal(t, "claims", otherPhoneSocket.readTopic())
 }
 
@@ -88,7 +88,7 @@ func TestReconnectedListenerSendsEveryTopicAndResumes(t *testing.T) {
 	for _, expected := range []string{"lease", "balance", "budgets", "budget-requests", "claims", "readings", "statements", "notifications"} {
 		require.Equal(t, expected, socket.readTopic())
 	}
-	publish(server, account.Driver.ID, live.TopicClaims)
+	publishTopic(server, account.Driver.ID, live.TopicClaims)
 	require.Equal(t, "claims", socket.readTopic())
 }
 

@@ -18,7 +18,7 @@ func openManySockets(t testing.TB) (requireBroadcast func()) {
 		sockets[index] = openSocket(server, account.Client)
 	}
 	return func() {
-		publish(server, account.Provider.ID, live.TopicBalance)
+		publishTopic(server, account.Provider.ID, live.TopicBalance)
 		for _, socket := range sockets {
 			require.Equal(t, "balance", socket.readTopic())
 		}

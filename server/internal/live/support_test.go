@@ -32,7 +32,7 @@ func openSocket(server *apitest.Server, client *apitest.Client) testSocket {
 	return testSocket{server.T, connection}
 }
 
-func (s testSocket) read() (string, error) {
+func (s testSocket) readUpdate() (string, error) {
 	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(readTimeout)))
 	var update api.LiveUpdate
 	err := s.connection.ReadJSON(&update)
@@ -41,7 +41,7 @@ func (s testSocket) read() (string, error) {
 
 func (s testSocket) readTopic() string {
 	s.t.Helper()
-	topic, err := s.read()
+	topic, err := s.readUpdate()
 	require.NoError(s.t, err)
 	return topic
 }
@@ -51,12 +51,12 @@ func (s testSocket) requireClosed(expectedCode int) {
 	s.t.Helper()
 	var err error
 	for err == nil {
-		_, err = s.read()
+		_, err = s.readUpdate()
 	}
 	require.True(s.t, websocket.IsCloseError(err, expectedCode), "error: %v", err)
 }
 
-func publish(server *apitest.Server, audienceID uuid.UUID, topic live.Topic) {
+func publishTopic(server *apitest.Server, audienceID uuid.UUID, topic live.Topic) {
 	require.NoError(server.T, live.Publish(server.DB, audienceID, topic))
 }
 

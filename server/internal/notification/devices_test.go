@@ -32,7 +32,7 @@ func TestRepeatedRegistrationGivesOnePush(t *testing.T) {
 	registerDevice(f.account.Client, "phone", "ios")
 	registerDevice(f.account.Client, "phone", "ios")
 
-	f.enqueue("approved")
+	f.enqueueNotifications("approved")
 
 	require.Equal(t, []string{"approved"}, f.listPushTitles("phone"))
 }
@@ -42,7 +42,7 @@ func TestNewTokenReplacesTokenOfSession(t *testing.T) {
 	registerDevice(f.account.Client, "old", "android")
 	registerDevice(f.account.Client, "new", "android")
 
-	f.enqueue("approved")
+	f.enqueueNotifications("approved")
 
 	require.Empty(t, f.ListPushes("old"))
 	require.Len(t, f.ListPushes("new"), 1)
@@ -53,7 +53,7 @@ func TestTokenMovesToDriverWhoRegisteredLast(t *testing.T) {
 	f.addPhone("phone", "ios")
 	registerDevice(f.CreateAccount().Client, "phone", "ios")
 
-	f.enqueue("approved")
+	f.enqueueNotifications("approved")
 
 	require.Empty(t, f.ListPushes("phone"))
 }

@@ -18,7 +18,7 @@ func TestPushCarriesTextAndTarget(t *testing.T) {
 	f := newFixture(t)
 	f.addPhone("phone", "android")
 
-	f.enqueue("Claim approved")
+	f.enqueueNotifications("Claim approved")
 
 	leaseID := f.account.Lease.ID.String()
 	expected := fake.Push{Token: "phone", Platform: "android", Title: "Claim approved", Body: "Open the app for details.", Data: map[string]string{
@@ -32,7 +32,7 @@ func TestPushesThatAreDueTogetherArriveInOrder(t *testing.T) {
 	f.addPhone("first", "ios")
 	f.addPhone("second", "android")
 
-	f.enqueue("c", "a", "d", "b")
+	f.enqueueNotifications("c", "a", "d", "b")
 
 	require.Equal(t, []string{"c", "a", "d", "b"}, f.listPushTitles("first"))
 	require.Equal(t, []string{"c", "a", "d", "b"}, f.listPushTitles("second"))
@@ -43,7 +43,7 @@ func TestPreferenceThatIsOffStopsPush(t *testing.T) {
 	f.addPhone("phone", "ios")
 	f.updatePrefs(map[string]bool{"claims": false})
 
-	f.enqueue("rejected")
+	f.enqueueNotifications("rejected")
 
 	require.Empty(t, f.ListPushes("phone"))
 }
@@ -67,7 +67,7 @@ func TestTwoInstancesSendEachPushOnce(t *testing.T) {
 		f.addPhone(fmt.Sprint(index), "ios")
 	}
 
-	f.enqueue("a", "b", "c")
+	f.enqueueNotifications("a", "b", "c")
 
 	for index := range phoneCount {
 		token := fmt.Sprint(index)
@@ -81,7 +81,7 @@ func TestPushEnqueuedWhileStoppedIsSentAfterRestart(t *testing.T) {
 	f.addPhone("phone", "ios")
 	f.Stop()
 
-	f.enqueue("approved")
+	f.enqueueNotifications("approved")
 
 	require.Len(t, f.StartSecondInstance().ListPushes("phone"), 1)
 }
@@ -90,7 +90,7 @@ func TestPlatformWithoutSenderKeepsInboxAndEmptiesOutbox(t *testing.T) {
 	f := newFixture(t, func(_ *config.Server, adapters *bootstrap.Adapters) { delete(adapters.PushSenders, "ios") })
 	f.addPhone("phone", "ios")
 
-	f.enqueue("approved")
+	f.enqueueNotifications("approved")
 
 	require.Empty(t, f.ListPushes("phone"))
 	require.Equal(t, []string{"approved"}, f.listInboxTitles())

@@ -13,8 +13,8 @@ import (
 func TestEnqueueDropsRepeatedKey(t *testing.T) {
 	f := newFixture(t)
 
-	f.enqueue("approved", "approved")
-	f.enqueue("approved", "reimbursed")
+	f.enqueueNotifications("approved", "approved")
+	f.enqueueNotifications("approved", "reimbursed")
 
 	require.Equal(t, []string{"reimbursed", "approved"}, f.listInboxTitles())
 }
@@ -41,10 +41,10 @@ func TestPreferenceStopsOnlyItsKind(t *testing.T) {
 func TestTurningPreferenceOnSendsNothingOld(t *testing.T) {
 	f := newFixture(t)
 	f.updatePrefs(map[string]bool{"claims": false})
-	f.enqueue("old")
+	f.enqueueNotifications("old")
 
 	f.updatePrefs(map[string]bool{"claims": true})
-	f.enqueue("old", "new")
+	f.enqueueNotifications("old", "new")
 
 	require.Equal(t, []string{"new"}, f.listInboxTitles())
 }
@@ -66,7 +66,7 @@ func TestEnqueueExceedsStatementParameterLimit(t *testing.T) {
 		keys[index] = fmt.Sprint("reminder-", index)
 	}
 
-	f.enqueue(keys...)
+	f.enqueueNotifications(keys...)
 
 	require.Equal(t, 10_000, f.getInbox().UnreadCount)
 }

@@ -17,7 +17,7 @@ func markRead(client *apitest.Client, ids *[]uuid.UUID) {
 
 func TestInboxPagesNewestFirstAndCountsAllUnread(t *testing.T) {
 	f := newFixture(t)
-	f.enqueue("first", "second", "third")
+	f.enqueueNotifications("first", "second", "third")
 
 	firstPage := apitest.Get[api.NotificationList](f.account.Client, "/notifications?limit=2")
 	secondPage := apitest.Get[api.NotificationList](f.account.Client, "/notifications?limit=2&cursor="+*firstPage.NextCursor)
@@ -29,7 +29,7 @@ func TestInboxPagesNewestFirstAndCountsAllUnread(t *testing.T) {
 
 func TestMarkReadMarksListedNotifications(t *testing.T) {
 	f := newFixture(t)
-	f.enqueue("first", "second")
+	f.enqueueNotifications("first", "second")
 
 	markRead(f.account.Client, &[]uuid.UUID{f.getInbox().Items[0].ID})
 
@@ -40,7 +40,7 @@ func TestMarkReadMarksListedNotifications(t *testing.T) {
 
 func TestMarkReadWithoutIDsMarksAll(t *testing.T) {
 	f := newFixture(t)
-	f.enqueue("first", "second")
+	f.enqueueNotifications("first", "second")
 
 	markRead(f.account.Client, nil)
 
@@ -49,7 +49,7 @@ func TestMarkReadWithoutIDsMarksAll(t *testing.T) {
 
 func TestMarkReadWithEmptyIDsMarksNothing(t *testing.T) {
 	f := newFixture(t)
-	f.enqueue("first")
+	f.enqueueNotifications("first")
 
 	markRead(f.account.Client, &[]uuid.UUID{})
 
@@ -58,7 +58,7 @@ func TestMarkReadWithEmptyIDsMarksNothing(t *testing.T) {
 
 func TestAnotherDriverCannotSeeOrMarkNotifications(t *testing.T) {
 	f := newFixture(t)
-	f.enqueue("first")
+	f.enqueueNotifications("first")
 	otherClient := f.CreateAccount().Client
 
 	markRead(otherClient, &[]uuid.UUID{f.getInbox().Items[0].ID})

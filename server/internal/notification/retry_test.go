@@ -62,7 +62,7 @@ func TestRetryBacksOffAndDoesNotRepeatToOtherPhone(t *testing.T) {
 	f := newFaultyFixture(t, errUnavailable, errUnavailable)
 	f.addPhone("healthy", "ios")
 
-	f.enqueue("approved")
+	f.enqueueNotifications("approved")
 	require.Eventually(t, func() bool { return f.CountRows("push_deliveries") == 1 }, waitTimeout, waitInterval)
 	for _, expectedDelay := range []time.Duration{10 * time.Second, 20 * time.Second} {
 		f.waitForRetry(expectedDelay)
@@ -76,14 +76,14 @@ func TestRetryBacksOffAndDoesNotRepeatToOtherPhone(t *testing.T) {
 func TestRetryWaitsAsLongAsServiceAsks(t *testing.T) {
 	f := newFaultyFixture(t, &push.ThrottledError{Delay: 5 * time.Minute})
 
-	f.enqueue("approved")
+	f.enqueueNotifications("approved")
 
 	f.waitForRetry(5 * time.Minute)
 }
 
 func TestRetryIsDroppedOnceAnotherDriverHoldsPhone(t *testing.T) {
 	f := newFaultyFixture(t, errUnavailable)
-	f.enqueue("approved")
+	f.enqueueNotifications("approved")
 	f.waitForRetry(10 * time.Second)
 
 	registerDevice(f.CreateAccount().Client, "faulty", "ios")
@@ -94,7 +94,7 @@ func TestRetryIsDroppedOnceAnotherDriverHoldsPhone(t *testing.T) {
 
 func TestDeliveryIsDiscardedAfterLastAttempt(t *testing.T) {
 	f := newFaultyFixture(t, errUnavailable, errUnavailable)
-	f.enqueue("approved")
+	f.enqueueNotifications("approved")
 	f.waitForRetry(10 * time.Second)
 
 	require.NoError(t, f.DB.Exec("UPDATE push_deliveries SET attempt_count = 31").Error)
@@ -106,7 +106,7 @@ func TestDeliveryIsDiscardedAfterLastAttempt(t *testing.T) {
 func TestUnregisteredTokenIsDeleted(t *testing.T) {
 	f := newFaultyFixture(t, push.ErrUnregistered)
 
-	f.enqueue("approved")
+	f.enqueueNotifications("approved")
 
 	require.Empty(t, f.ListPushes("faulty"))
 	require.Zero(t, f.CountRows("device_tokens"))
@@ -115,7 +115,7 @@ func TestUnregisteredTokenIsDeleted(t *testing.T) {
 func TestRejectedMessageIsDiscardedAndTokenKept(t *testing.T) {
 	f := newFaultyFixture(t, fmt.Errorf("%w: BadDeviceToken", push.ErrRejected))
 
-	f.enqueue("approved", "reimbursed")
+	f.enqueueNotifications("approved", "reimbursed")
 
 	require.Equal(t, []string{"reimbursed"}, f.listPushTitles("faulty"))
 }
@@ -130,7 +130,7 @@ func TestHungSendDelaysNoOtherPhone(t *testing.T) {
 	f.addPhone("iphone", "ios")
 	f.addPhone("android", "android")
 
-	f.enqueue("approved", "reimbursed")
+	f.enqueueNotifications("approved", "reimbursed")
 
 	require.Eventually(t, func() bool {
 		return len(f.Pushes.ListPushes("iphone")) == 2 && len(f.Pushes.ListPushes("android")) == 2

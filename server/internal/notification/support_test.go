@@ -31,8 +31,8 @@ func buildNotification(lease model.Lease, kind model.NotificationKind, key strin
 	}
 }
 
-// enqueue adds one notification of the kind claims per key.
-func (f fixture) enqueue(keys ...string) {
+// enqueueNotifications adds one notification of the kind claims per key.
+func (f fixture) enqueueNotifications(keys ...string) {
 	var notifications []model.Notification
 	for _, key := range keys {
 		notifications = append(notifications, buildNotification(f.account.Lease, model.KindClaims, key))

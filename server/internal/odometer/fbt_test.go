@@ -25,13 +25,13 @@ func (f fixture) addLease(dates ...string) model.Lease {
 
 func TestFBTPromptShowsFrom28MarchTo30April(t *testing.T) {
 	for today, expectedDate := range map[string]*civildate.Date{"2026-03-27": nil, "2026-03-28": &fbtDate, "2026-04-30": &fbtDate, "2026-05-01": nil} {
-		require.Equal(t, expectedDate, summarize(today).FBTReadingDate, today)
+		require.Equal(t, expectedDate, calculateSummary(today).FBTReadingDate, today)
 	}
 }
 
 func TestFBTPromptEndsWithReadingInWindow(t *testing.T) {
-	require.NotNil(t, summarize("2026-04-10", newReading("2026-03-27", 5000)).FBTReadingDate)
-	require.Nil(t, summarize("2026-04-10", newReading("2026-04-10", 5000)).FBTReadingDate)
+	require.NotNil(t, calculateSummary("2026-04-10", newReading("2026-03-27", 5000)).FBTReadingDate)
+	require.Nil(t, calculateSummary("2026-04-10", newReading("2026-04-10", 5000)).FBTReadingDate)
 }
 
 func TestFBTPromptSkipsLeaseThatStartedAfter31March(t *testing.T) {

@@ -16,16 +16,16 @@ func newReading(date string, readingKm int) odometer.Reading {
 	return odometer.Reading{Date: civildate.MustParse(date), ReadingKm: readingKm}
 }
 
-func summarize(today string, readings ...odometer.Reading) odometer.Summary {
+func calculateSummary(today string, readings ...odometer.Reading) odometer.Summary {
 	return odometer.CalculateSummary(testLease, readings, civildate.MustParse(today))
 }
 
 func TestSummaryWithoutReadingsHasOnlyAllowances(t *testing.T) {
-	require.Equal(t, odometer.Summary{AnnualKmAllowance: 15000, AllowanceToDateKm: 17507, TermAllowanceKm: 45000}, summarize("2027-01-10"))
+	require.Equal(t, odometer.Summary{AnnualKmAllowance: 15000, AllowanceToDateKm: 17507, TermAllowanceKm: 45000}, calculateSummary("2027-01-10"))
 }
 
 func TestSummaryWithOneReadingHasNoProjection(t *testing.T) {
-	summary := summarize("2027-01-10", newReading("2025-11-10", 12))
+	summary := calculateSummary("2027-01-10", newReading("2025-11-10", 12))
 
 	require.Equal(t, new(0), summary.DrivenKm)
 	require.Nil(t, summary.ProjectedAnnualKm)
@@ -33,7 +33,7 @@ func TestSummaryWithOneReadingHasNoProjection(t *testing.T) {
 }
 
 func TestSummaryFromStartComparesWithAllowanceAtLatestReading(t *testing.T) {
-	summary := summarize("2027-01-10", newReading("2025-11-10", 12), newReading("2026-11-10", 16012))
+	summary := calculateSummary("2027-01-10", newReading("2025-11-10", 12), newReading("2026-11-10", 16012))
 
 	require.Equal(t, new(16000), summary.ProjectedAnnualKm)
 	require.Equal(t, new(1000), summary.PaceDifferenceKm)
@@ -42,7 +42,7 @@ func TestSummaryFromStartComparesWithAllowanceAtLatestReading(t *testing.T) {
 }
 
 func TestSummaryWithLaterBaselineClaimsNoOverOrUnder(t *testing.T) {
-	summary := summarize("2027-01-10", newReading("2026-03-01", 20000), newReading("2026-05-01", 23000))
+	summary := calculateSummary("2027-01-10", newReading("2026-03-01", 20000), newReading("2026-05-01", 23000))
 
 	require.False(t, summary.IsBaselineAtStart)
 	require.Equal(t, 17507, summary.AllowanceToDateKm)
@@ -52,7 +52,7 @@ func TestSummaryWithLaterBaselineClaimsNoOverOrUnder(t *testing.T) {
 }
 
 func TestSummaryPointsCountFromBaseline(t *testing.T) {
-	summary := summarize("2027-01-10", newReading("2026-03-01", 20000), newReading("2026-05-01", 23000))
+	summary := calculateSummary("2027-01-10", newReading("2026-03-01", 20000), newReading("2026-05-01", 23000))
 
 	require.Equal(t, []odometer.Point{
 		{Date: civildate.MustParse("2026-03-01"), DrivenKm: 0},
@@ -61,12 +61,12 @@ func TestSummaryPointsCountFromBaseline(t *testing.T) {
 }
 
 func TestDrivenDistanceIsNeverNegative(t *testing.T) {
-	require.Equal(t, new(0), summarize("2027-01-10", newReading("2025-11-10", 30000), newReading("2026-03-01", 5000)).DrivenKm)
+	require.Equal(t, new(0), calculateSummary("2027-01-10", newReading("2025-11-10", 30000), newReading("2026-03-01", 5000)).DrivenKm)
 }
 
 func TestAllowanceToDateStaysWithinTerm(t *testing.T) {
-	require.Zero(t, summarize("2025-11-01").AllowanceToDateKm)
-	require.Equal(t, 45000, summarize("2029-06-01").AllowanceToDateKm)
+	require.Zero(t, calculateSummary("2025-11-01").AllowanceToDateKm)
+	require.Equal(t, 45000, calculateSummary("2029-06-01").AllowanceToDateKm)
 }
 
 func TestAllowanceToDateStopsWhenLeaseCloses(t *testing.T) {

@@ -22,11 +22,11 @@ func formatResult(result Result) fields {
 
 // extractFields treats each of passTexts as the output of one Tesseract pass.
 func extractFields(passTexts ...string) fields {
-	var found evidence
+	var passEvidence evidence
 	for _, text := range passTexts {
-		found.addText(text)
+		passEvidence.addText(text)
 	}
-	return formatResult(found.buildResult())
+	return formatResult(passEvidence.buildResult())
 }
 
 func TestAmountIsWhatTheDriverPaid(t *testing.T) {

@@ -92,9 +92,9 @@ func FuzzExtraction(f *testing.F) {
 	}
 	f.Add("Subtotal 99999.99\nGST 99999.98\nTotal \xff 31/02/26")
 	f.Fuzz(func(t *testing.T, text string) {
-		var found evidence
-		found.addText(text)
-		result := found.buildResult()
+		var passEvidence evidence
+		passEvidence.addText(text)
+		result := passEvidence.buildResult()
 
 		if result.Amount != nil {
 			assert.True(t, result.Amount.IsPositive(), "amount %s", result.Amount)

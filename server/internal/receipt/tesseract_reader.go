@@ -59,27 +59,27 @@ func newTesseractReader(path string, coreCount int) *TesseractReader {
 // so that in a burst every receipt is read once before any is read again.
 func (r *TesseractReader) Read(ctx context.Context, jpeg []byte) (Result, error) {
 	var page preprocess.Page
-	var found evidence
+	var passEvidence evidence
 	err := runWithSlot(ctx, r.coreSlots, func() (err error) {
 		if page, err = r.preparePage(ctx, jpeg); err != nil {
 			return err
 		}
 		var recognitions []recognition
 		page, recognitions, err = r.runFirstRound(ctx, page)
-		found.addRecognitions(recognitions)
+		passEvidence.addRecognitions(recognitions)
 		return err
 	})
-	for err == nil && !found.isSettled() && found.countPasses() < len(passVariants) {
+	for err == nil && !passEvidence.isSettled() && passEvidence.countPasses() < len(passVariants) {
 		err = runWithSlot(ctx, r.coreSlots, func() error {
-			recognitions, err := r.runRound(ctx, page, passVariants[found.countPasses():])
-			found.addRecognitions(recognitions)
+			recognitions, err := r.runRound(ctx, page, passVariants[passEvidence.countPasses():])
+			passEvidence.addRecognitions(recognitions)
 			return err
 		})
 	}
-	if found.countPasses() == 0 && !errors.Is(err, preprocess.ErrNoText) {
+	if passEvidence.countPasses() == 0 && !errors.Is(err, preprocess.ErrNoText) {
 		return Result{}, err
 	}
-	return found.buildResult(), nil
+	return passEvidence.buildResult(), nil
 }
 
 func runWithSlot(ctx context.Context, slots *semaphore.Weighted, work func() error) error {

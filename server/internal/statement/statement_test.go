@@ -42,14 +42,14 @@ func (f fixture) createStatement(text string) api.Statement {
 	return apitest.Decode[api.Statement](f.postStatement(apitest.GeneratePDF(text)), http.StatusCreated)
 }
 
-func (f fixture) download(stored api.Statement) apitest.Response {
+func (f fixture) downloadPDF(stored api.Statement) apitest.Response {
 	return f.Client.Get("/statements/" + stored.ID.String() + "/pdf")
 }
 
 func TestDownloadHasContentSizeAndReadableName(t *testing.T) {
 	f := newFixture(t, func(lease *model.Lease) { lease.Rego = "EXA·482/" })
 
-	response := f.download(f.createStatement("December"))
+	response := f.downloadPDF(f.createStatement("December"))
 
 	require.Equal(t, apitest.GeneratePDF("December"), response.Body)
 	require.Equal(t, "26", response.Header.Get("Content-Length"))
@@ -76,7 +76,7 @@ func TestSamePeriodReplacesStatementAndItsFile(t *testing.T) {
 	replacement := apitest.Decode[api.Statement](f.postStatement(apitest.GeneratePDF("final")), http.StatusOK)
 
 	require.True(t, replacement.UpdatedAt.After(original.UpdatedAt))
-	require.Equal(t, apitest.GeneratePDF("final"), f.download(original).Body)
+	require.Equal(t, apitest.GeneratePDF("final"), f.downloadPDF(original).Body)
 	require.Len(t, f.ListMediaFiles(), 1)
 }
 
@@ -87,7 +87,7 @@ func TestConcurrentUploadsLeaveOneStatementWithItsFile(t *testing.T) {
 
 	require.Equal(t, []int{200, 200, 200, 201}, statuses)
 	require.Len(t, f.ListMediaFiles(), 1)
-	f.download(apitest.Get[api.StatementList](f.Client, "/statements").Items[0]).RequireStatus(http.StatusOK)
+	f.downloadPDF(apitest.Get[api.StatementList](f.Client, "/statements").Items[0]).RequireStatus(http.StatusOK)
 }
 
 func TestUploadRefusesContentThatIsNotWholePDF(t *testing.T) {
@@ -125,7 +125,7 @@ func TestFailedReplacementKeepsStatement(t *testing.T) {
 	f.postStatement(apitest.GeneratePDF("replacement")).RequireError(http.StatusInternalServerError, "internal")
 
 	restore()
-	require.Equal(t, apitest.GeneratePDF("original"), f.download(original).Body)
+	require.Equal(t, apitest.GeneratePDF("original"), f.downloadPDF(original).Body)
 }
 
 func TestOtherAccountCannotReachStatement(t *testing.T) {
@@ -134,7 +134,7 @@ func TestOtherAccountCannotReachStatement(t *testing.T) {
 	other := f.CreateAccount()
 	f.Client, f.Feed = other.Client, other.Feed
 
-	f.download(stored).RequireError(http.StatusNotFound, "not_found")
+	f.downloadPDF(stored).RequireError(http.StatusNotFound, "not_found")
 	f.postStatement(apitest.GeneratePDF("")).RequireError(http.StatusNotFound, "not_found")
 	require.True(t, apperror.HasCode(f.statements.Remove(t.Context(), audit.NewFeedActor(other.Provider.ID), stored.ID), "not_found"))
 }
@@ -145,7 +145,7 @@ func TestRemoveDeletesStatementAndFile(t *testing.T) {
 
 	require.NoError(t, f.statements.Remove(t.Context(), audit.NewFeedActor(f.Provider.ID), stored.ID))
 
-	f.download(stored).RequireError(http.StatusNotFound, "not_found")
+	f.downloadPDF(stored).RequireError(http.StatusNotFound, "not_found")
 	require.Empty(t, f.ListMediaFiles())
 }
 
@@ -168,7 +168,7 @@ func TestStatementsNeedStatementsFeature(t *testing.T) {
 	require.NoError(t, f.DB.Model(&f.Provider).Update("features", model.Features{}).Error)
 
 	f.Client.Get("/statements").RequireError(http.StatusForbidden, "feature_off")
-	f.download(stored).RequireError(http.StatusForbidden, "feature_off")
+	f.downloadPDF(stored).RequireError(http.StatusForbidden, "feature_off")
 }
 
 func TestUploadPublishesStatementsTopic(t *testing.T) {

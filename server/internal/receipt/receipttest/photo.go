@@ -31,7 +31,7 @@ type Conditions struct {
 
 // Photograph returns the document as a JPEG taken in the given conditions. The output is deterministic.
 func (d Document) Photograph(conditions Conditions) ([]byte, error) {
-	photo, err := d.print()
+	photo, err := d.renderPaper()
 	if err != nil {
 		return nil, err
 	}

@@ -35,7 +35,7 @@ type Document struct {
 	IsInvoice bool
 }
 
-func (d Document) print() (*image.NRGBA, error) {
+func (d Document) renderPaper() (*image.NRGBA, error) {
 	width, regularFont, boldFont := tillWidth, gomono.TTF, gomonobold.TTF
 	if d.IsInvoice {
 		width, regularFont, boldFont = pageWidth, goregular.TTF, gobold.TTF
