@@ -2,12 +2,15 @@ package budgetrequest_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"novalane/server/api"
+	"novalane/server/internal/audit"
+	"novalane/server/internal/budgetrequest"
 	"novalane/server/internal/live"
 	"novalane/server/internal/model"
 	"novalane/server/internal/money"
@@ -97,6 +100,16 @@ func TestDeclineKeepsBudgetAndShowsReason(t *testing.T) {
 
 	require.Equal(t, "2600.00", f.getAnnualBudget())
 	require.Equal(t, new("Wait for the annual review"), f.listRequests("")[0].Reason)
+}
+
+// The console calls Decide without the OpenAPI schema's check.
+func TestDecideRefusesReasonPastLimit(t *testing.T) {
+	f := newFixture(t)
+	decision := budgetrequest.Decision{State: model.RequestDeclined, Reason: strings.Repeat("é", 1001)}
+
+	_, err := f.Application.Services.BudgetRequests.Decide(t.Context(), f.Provider, audit.NewFeedActor(f.Provider.ID), f.createRequest("3900"), decision)
+
+	require.ErrorContains(t, err, "reason exceeds the limit of 1000 characters")
 }
 
 func TestDecisionNotifiesUnderBudget(t *testing.T) {

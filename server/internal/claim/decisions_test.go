@@ -3,11 +3,13 @@ package claim_test
 import (
 	"net/http"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"novalane/server/api"
+	"novalane/server/internal/claim"
 	"novalane/server/internal/model"
 	"novalane/server/internal/testsupport/apitest"
 )
@@ -80,6 +82,15 @@ func TestRejectionNeedsReason(t *testing.T) {
 	for _, reason := range []*string{nil, new(" \n")} {
 		f.decideClaim(claimID, api.ClaimDecision{State: "rejected", Reason: reason}).RequireError(http.StatusUnprocessableEntity, "reason_required")
 	}
+}
+
+// The console calls Decide without the OpenAPI schema's check.
+func TestDecideRefusesReasonPastLimit(t *testing.T) {
+	f := newFixture(t)
+
+	_, err := f.claims.Decide(t.Context(), f.Provider, f.staff, f.createClaim(), claim.Decision{State: model.ClaimRejected, Reason: strings.Repeat("é", 1001)})
+
+	require.ErrorContains(t, err, "reason exceeds the limit of 1000 characters")
 }
 
 func TestDecisionIsAuditedWithOldAndNewValues(t *testing.T) {
