@@ -101,6 +101,17 @@ func TestStaleFormStaysStaleWhenShownAgain(t *testing.T) {
 	require.Contains(t, owner.admin.getText(owner.getLeasePath()), "$900.00")
 }
 
+func TestBudgetFormOfClosedLeaseShowsSpendOfItsLastLeaseYear(t *testing.T) {
+	owner := newTenant(t)
+	require.NoError(t, owner.server.DB.Exec("UPDATE leases SET closed_on = '2026-11-10'").Error)
+	require.NoError(t, owner.server.DB.Exec("UPDATE budget_categories SET year_start = '2025-11-10', as_of = '2026-11-01'").Error)
+
+	form := owner.admin.Get(owner.getLeasePath() + "/budgets/" + owner.category.ID.String())
+
+	require.Contains(t, owner.admin.getText(owner.getLeasePath()), "Fuel $2,600.00 $300.00")
+	require.Equal(t, "300.00", findInputValue(t, form, "spent_ytd"))
+}
+
 func TestOdometerExportShowsNearestReadingAndWhoIsMissing(t *testing.T) {
 	owner := newTenant(t)
 	owner.createLeases(2)

@@ -10,20 +10,22 @@ import (
 	"novalane/server/internal/budget"
 	"novalane/server/internal/database"
 	"novalane/server/internal/feed/cell"
+	"novalane/server/internal/lease"
 	"novalane/server/internal/model"
 )
 
 // GetBudgetForm returns a category of the provider's lease leaseID. Its spent_ytd is the spend that the driver sees.
 func (s *Service) GetBudgetForm(ctx context.Context, provider model.Provider, leaseID, categoryID uuid.UUID) (Form, error) {
 	db := s.DB.WithContext(ctx)
-	if _, err := findLease(db, provider.ID, leaseID); err != nil {
+	owner, err := findLease(db, provider.ID, leaseID)
+	if err != nil {
 		return Form{}, err
 	}
 	category, err := findCategory(db, leaseID, categoryID)
 	if err != nil {
 		return Form{}, err
 	}
-	return s.loadBudgetForm(db, provider, category)
+	return s.loadBudgetForm(db, provider, owner, category)
 }
 
 // CreateBudget adds a category to the provider's lease leaseID, with its spend as of now.
@@ -61,7 +63,7 @@ func (s *Service) UpdateBudget(ctx context.Context, provider model.Provider, act
 		if err != nil {
 			return err
 		}
-		current, err := s.loadBudgetForm(changes.tx, provider, stored)
+		current, err := s.loadBudgetForm(changes.tx, provider, owner, stored)
 		if err != nil {
 			return err
 		}
@@ -87,11 +89,12 @@ func findCategory(db *gorm.DB, leaseID, categoryID uuid.UUID) (category model.Bu
 	return category, database.WrapLookupError(err, "category", categoryID)
 }
 
-func (s *Service) loadBudgetForm(db *gorm.DB, provider model.Provider, category model.BudgetCategory) (Form, error) {
-	figures, err := budget.LoadFigures(db, provider, provider.DateOf(s.Clock.Now()), []model.BudgetCategory{category})
+func (s *Service) loadBudgetForm(db *gorm.DB, provider model.Provider, owner model.Lease, category model.BudgetCategory) (Form, error) {
+	scope := lease.Scope{Lease: owner, Provider: provider, Today: provider.DateOf(s.Clock.Now())}
+	figures, err := budget.LoadCategoryFigures(db, scope, category)
 	if err != nil {
 		return Form{}, err
 	}
-	category.SpentYTD = figures[0].Spent
+	category.SpentYTD = figures.Spent
 	return newForm(formatBudget(category, provider.Location())), nil
 }
