@@ -85,8 +85,11 @@ func decideBudgetRequest(r *request) error {
 	if err != nil {
 		return err
 	}
-	decision := budgetrequest.Decision{State: model.RequestState(r.form.Get("state")), Reason: r.getReason()}
-	if decision.State == model.RequestApproved {
+	decision := budgetrequest.Decision{State: model.RequestState(r.form.Get("state"))}
+	switch decision.State {
+	case model.RequestDeclined:
+		decision.Reason = r.getReason()
+	case model.RequestApproved:
 		deduction, err := parseField(r.form, "next_deduction_amount", cell.ParseAmount)
 		if err != nil {
 			return r.showRefusal(err, showBudgetRequests)

@@ -18,6 +18,16 @@ func TestBudgetRequestKeepsTypedValuesAfterError(t *testing.T) {
 	require.Contains(t, extractText(response), "Checked payroll")
 }
 
+func TestApprovalLeavesOutReasonForDeclining(t *testing.T) {
+	owner := newTenant(t)
+	path := "/console/budget-requests/" + owner.createRequest("").String()
+	fields := url.Values{"state": {"approved"}, "next_deduction_amount": {"662.40"}, "reason": {"Far too high"}}
+
+	owner.admin.postForm(path+"/decision", fields).RequireStatus(http.StatusSeeOther)
+
+	require.NotContains(t, owner.admin.getText(path), "Far too high")
+}
+
 func TestSecondDecisionOnBudgetRequestSaysThatSomeoneGotThereFirst(t *testing.T) {
 	owner := newTenant(t)
 	path := "/console/budget-requests/" + owner.createRequest("").String() + "/decision"
