@@ -43,11 +43,16 @@ func showSignIn(r *request) error {
 func showCodeForm(r *request) error { return r.renderPage("sign_in_code", nil) }
 
 func sendSignInCode(r *request) error {
-	if err := r.Auth.StartStaffSignIn(r.ctx, r.form.Get("email"), r.gin.ClientIP()); err != nil {
+	isResend := r.form.Has("code")
+	r.form.Del("code")
+	err := r.Auth.StartStaffSignIn(r.ctx, r.form.Get("email"), r.gin.ClientIP())
+	switch {
+	case err != nil && isResend:
+		// The code that was sent before may still arrive and work.
+		return r.showRefusal(err, showCodeForm)
+	case err != nil:
 		return r.showRefusal(err, showSignIn)
-	}
-	if isResend := r.form.Has("code"); isResend {
-		r.form.Del("code")
+	case isResend:
 		r.notice = &notice{Tone: "success", Text: "We've sent a new code."}
 	}
 	return showCodeForm(r)

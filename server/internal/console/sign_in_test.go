@@ -59,6 +59,20 @@ func TestSignInRefusesDriversAddressAfterItIsProved(t *testing.T) {
 	require.Contains(t, extractText(response), "This email doesn't have console access.")
 }
 
+func TestLastCodeCanStillBeEnteredAfterResendIsRefused(t *testing.T) {
+	owner := newTenant(t)
+	visitor, resend := newBrowser(owner.server, ""), url.Values{"email": {owner.actor.Name}, "code": {""}}
+	for range 5 {
+		visitor.postForm("/console/sign-in", resend).RequireStatus(http.StatusOK)
+	}
+
+	response := visitor.postForm("/console/sign-in", resend).RequireStatus(http.StatusTooManyRequests)
+
+	require.Regexp(t, "Too many tries.*Six-digit code", extractText(response))
+	resend.Set("code", owner.server.Mailer.ListMail(owner.actor.Name)[0].Code)
+	visitor.postForm("/console/sign-in/code", resend).RequireStatus(http.StatusSeeOther)
+}
+
 func TestSignOutEndsSession(t *testing.T) {
 	owner := newTenant(t)
 
