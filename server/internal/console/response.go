@@ -10,7 +10,6 @@ import (
 	"os"
 	"time"
 
-	"novalane/server/internal/apperror"
 	"novalane/server/internal/csvexport"
 )
 
@@ -55,56 +54,14 @@ func (r *request) redirectWithNotice(location, format string, args ...any) error
 	return r.redirectTo(location)
 }
 
-// takeNotice returns this request's notice, or else the one that the previous request left.
-func (r *request) takeNotice() *notice {
+// consumeNotice returns this request's notice, or else the one that the previous request left.
+func (r *request) consumeNotice() *notice {
 	text, err := r.gin.Cookie(noticeCookieName)
 	if err != nil {
 		return r.notice
 	}
 	r.deleteCookie(noticeCookieName)
 	return cmp.Or(r.notice, &notice{Tone: "success", Text: text})
-}
-
-// showRefusal shows a form again with what was typed and the reason for err. It returns an error that the form cannot fix.
-func (r *request) showRefusal(err error, showForm handler) error {
-	appError, ok := apperror.From(err)
-	if !ok || appError.Code == "not_found" {
-		return err
-	}
-	r.status = appError.Status
-	for field, message := range appError.FieldErrors {
-		if r.form.Has(field) {
-			r.form.errorsByField[field] = describeFieldError(appError.Code, field, message)
-		}
-	}
-	if len(r.form.errorsByField) == 0 {
-		r.notice = &notice{Tone: "error", Text: describeError(appError)}
-		if appError.Code == "stale_form" {
-			r.notice.ReloadPath = r.gin.Request.URL.Path
-		}
-	}
-	return showForm(r)
-}
-
-// renderError replies with the sign-in page or an error page. An internal error is logged and its cause hidden.
-func (r *request) renderError(err error) {
-	if apperror.HasCode(err, "unauthorized") {
-		r.redirectToSignIn()
-		return
-	}
-	r.status = http.StatusInternalServerError
-	if appError, ok := apperror.From(err); ok {
-		r.status = appError.Status
-	} else {
-		_ = r.gin.Error(err)
-	}
-	if r.gin.Writer.Written() {
-		return
-	}
-	// The view has no counts, because the database may be what failed.
-	if err := r.writePage("error", r.newViewWithoutCounts(describeErrorPage(err))); err != nil {
-		_ = r.gin.AbortWithError(http.StatusInternalServerError, err)
-	}
 }
 
 func (r *request) setDownloadName(fileName string) {
