@@ -6,6 +6,23 @@ const { launchChromium } = require('../../dev/backend/chromium');
 const { createBackendClient } = require('../../dev/backend/client');
 const { createConsoleUser } = require('../../dev/backend/console');
 const { buildDevServer, startTemporaryServer } = require('../../dev/backend/process');
+const { CLOCK_OFFSET_MS } = require('../support/shiftedDate');
+
+/** Moves the global Date by `offsetMs`. It also runs in the browser, so it uses no outer variable. */
+function shiftGlobalDate(offsetMs) {
+  const SystemDate = Date;
+  globalThis.Date = class extends SystemDate {
+    static now = () => SystemDate.now() + offsetMs;
+
+    constructor(...args) {
+      super(...(args.length > 0 ? args : [Date.now()]));
+    }
+  };
+}
+
+// The tests, the server and the browser share one shifted clock and one time zone.
+process.env.TZ = 'Australia/Sydney';
+shiftGlobalDate(CLOCK_OFFSET_MS);
 
 /** The client of this test file's own dev server. It is filled in before the first test. */
 const backend = {};
@@ -16,7 +33,7 @@ let server;
 
 before(async () => {
   buildDevServer();
-  server = await startTemporaryServer();
+  server = await startTemporaryServer({ clockOffsetMs: CLOCK_OFFSET_MS });
   browser = await launchChromium();
   Object.assign(backend, createBackendClient(server.url));
 });
@@ -30,8 +47,11 @@ afterEach(async () => {
 after(() => Promise.all([browser?.close(), server?.stop()]));
 
 /** Returns a browser context with its own cookies, which is closed after the test. */
-function createContext(viewport = { width: 1280, height: 800 }) {
-  return browser.newContext({ viewport });
+async function createContext(viewport = { width: 1280, height: 800 }) {
+  const context = await browser.newContext({ viewport, timezoneId: process.env.TZ });
+  // context.clock reads the shifted Date of this process, which would cancel the offset.
+  await context.addInitScript(shiftGlobalDate, CLOCK_OFFSET_MS);
+  return context;
 }
 
 /** Returns a signed-out user of the console. A script error or a CSP violation fails the test. */
