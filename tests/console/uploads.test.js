@@ -1,4 +1,5 @@
 const assert = require('node:assert/strict');
+const { readFile } = require('node:fs/promises');
 const { test } = require('node:test');
 
 const { formatCsv, SAMPLE_PDF } = require('../../dev/backend/console');
@@ -66,6 +67,22 @@ test('an import shows what would change, and changes it only when confirmed', as
   await admin.waitForText('Imported.');
 
   assert.equal((await driver.api.get('/lease')).rego, 'NEW001');
+});
+
+// The workbook has a title above its header, and one lease with date cells and currency cells.
+test('a lease imported from an XLSX workbook reaches its driver', async () => {
+  const admin = await signInAdmin(await backend.createProvider());
+  const workbook = await readFile(require.resolve('./fixtures/leases.xlsx'));
+
+  await admin.previewImport('Leases', { 'leases.xlsx': workbook });
+  await admin.submitForm('Confirm import');
+  await admin.waitForText('Imported.');
+
+  const lease = await (await backend.signIn('workbook.driver@example.com')).api.get('/lease');
+  assert.deepEqual(
+    [lease.vehicle, lease.start_date, lease.residual_amount],
+    ['2026 Škoda Elroq', '2026-11-03', '19409.70'],
+  );
 });
 
 test('a file with errors lists them by row and cannot be confirmed', async () => {
