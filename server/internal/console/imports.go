@@ -61,12 +61,20 @@ func previewImport(r *request) error {
 	return r.redirectTo(buildImportPath(importID))
 }
 
+type importPage struct {
+	model.Import
+	Columns []feed.Column
+}
+
+// ChangedRowCount returns the number of rows that SampleChanges is a sample of.
+func (p importPage) ChangedRowCount() int { return p.CreatedCount + p.UpdatedCount }
+
 func showImport(r *request) error {
 	record, err := r.Feed.GetImport(r.ctx, r.provider.ID, r.getID("import"))
 	if err != nil {
 		return err
 	}
-	return r.renderPage("import", gin.H{"Import": &record, "Columns": feed.ListColumns(record.Kind)})
+	return r.renderPage("import", importPage{Import: record, Columns: feed.ListColumns(record.Kind)})
 }
 
 func confirmImport(r *request) error {

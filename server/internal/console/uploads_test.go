@@ -1,6 +1,7 @@
 package console_test
 
 import (
+	"fmt"
 	"net/http"
 	"net/url"
 	"path"
@@ -82,6 +83,26 @@ func TestImportPreviewsWorkbook(t *testing.T) {
 	text := owner.admin.getText(owner.previewBalances(content.String()))
 
 	require.Contains(t, text, "Available: 1000.00 → 917.60")
+}
+
+func TestPreviewShowsValuesOfNewRow(t *testing.T) {
+	owner := newTenant(t)
+	owner.createLeases(1)
+
+	text := owner.admin.getText(owner.previewBalances("lease_ref,available,as_of\nBULK-000,(20.00),3/1/2027"))
+
+	require.Contains(t, text, "BULK-000 New Available: -20.00 As of: 3 Jan 2027")
+}
+
+func TestPreviewSaysWhenItShowsOnlySomeRows(t *testing.T) {
+	owner := newTenant(t)
+	owner.createLeases(12)
+	content := "lease_ref,available,as_of"
+	for index := range 12 {
+		content += fmt.Sprintf("\nBULK-%03d,100,2027-01-09", index)
+	}
+
+	require.Contains(t, owner.admin.getText(owner.previewBalances(content)), "Showing 10 of 12 rows")
 }
 
 func TestImportIsConfirmedOnce(t *testing.T) {

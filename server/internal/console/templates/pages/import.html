@@ -1,9 +1,9 @@
-{{define "title"}}{{formatLabel .Data.Import.Kind}} import{{end}}
+{{define "title"}}{{formatLabel .Data.Kind}} import{{end}}
 
-{{define "head"}}{{if .Data.Import.IsWorking}}<meta http-equiv="refresh" content="2; url=/console/imports/{{.Data.Import.ID}}">{{end}}{{end}}
+{{define "head"}}{{if .Data.IsWorking}}<meta http-equiv="refresh" content="2; url=/console/imports/{{.Data.ID}}">{{end}}{{end}}
 
 {{define "content"}}
-{{$import := .Data.Import}}
+{{$import := .Data}}
 <div class="page">
   {{template "back-link" dict "Path" "/console/imports" "Label" "Imports"}}
   <header class="page-header">
@@ -15,7 +15,7 @@
   </header>
   {{template "notices" .}}
   {{if $import.IsWorking}}{{template "import-progress" $import}}
-  {{else if eq $import.State "failed"}}{{template "import-failure" .Data}}
+  {{else if eq $import.State "failed"}}{{template "import-failure" $import}}
   {{else}}{{template "import-result" $import}}{{end}}
 </div>
 {{end}}
@@ -33,9 +33,9 @@
 
 {{define "import-failure"}}
 {{$reason := "Fix these rows in the file, then upload it again."}}
-{{if not .Import.RowErrors}}{{with .Import.ErrorMessage}}{{$reason = formatSentence .}}{{end}}{{end}}
+{{if not .RowErrors}}{{with .ErrorMessage}}{{$reason = formatSentence .}}{{end}}{{end}}
 {{template "note" dict "Tone" "error" "Text" (print "Nothing was imported. " $reason)}}
-{{with .Import.RowErrors}}
+{{with .RowErrors}}
 <section class="card card-flush">
   <header class="spread"><h2>Errors</h2>{{if ge (len .) 100}}<span class="caption">The first {{len .}}</span>{{end}}</header>
   <table class="table-top">
@@ -47,8 +47,8 @@
 </section>
 {{end}}
 <div class="row">
-  <a class="button button-primary" href="/console/imports?kind={{.Import.Kind}}">Upload again</a>
-  <a class="button" href="/console/imports/templates/{{.Import.Kind}}">{{template "icon" "download"}}Download the template</a>
+  <a class="button button-primary" href="/console/imports?kind={{.Kind}}">Upload again</a>
+  <a class="button" href="/console/imports/templates/{{.Kind}}">{{template "icon" "download"}}Download the template</a>
 </div>
 <section class="card card-flush">
   <header class="spread"><h2>Columns that this file can have</h2></header>
@@ -95,7 +95,7 @@
 <section class="card card-flush">
   <header class="spread">
     <h2>{{if $isCompleted}}What changed{{else}}What would change{{end}}</h2>
-    {{if ge (len .) 20}}<span class="caption">The first {{len .}} rows</span>{{end}}
+    {{if lt (len .) $.ChangedRowCount}}<span class="caption">Showing {{len .}} of {{formatQuantity $.ChangedRowCount "row"}}</span>{{end}}
   </header>
   <table class="table-top">
     <thead><tr><th class="cell-shrink">Row</th><th>Record</th><th>Old and new values</th></tr></thead>
@@ -103,8 +103,8 @@
       {{range .}}
       <tr>
         <td>{{formatNumber .RowNumber}}</td>
-        <td><strong>{{.Subject}}</strong></td>
-        <td>{{if .IsCreated}}<span class="chip tone-success">New</span>{{else}}{{template "changes" .Changes}}{{end}}</td>
+        <td class="cell-text"><div class="row"><strong class="user-text">{{.Subject}}</strong>{{if .IsCreated}}<span class="chip tone-success">New</span>{{end}}</div></td>
+        <td {{if .IsCreated}}class="changes-inline"{{end}}>{{template "changes" .Changes}}</td>
       </tr>
       {{end}}
     </tbody>
