@@ -12,13 +12,14 @@ import { SEED_TIME_ZONE } from './timeZone.mjs';
 const SEEDED_ADMIN_EMAIL = 'admin@example.com';
 const VIEWPORTS = [
   { width: 1280, height: 800 },
+  { width: 1024, height: 620 },
   { width: 768, height: 1024 },
 ];
 const filters = process.argv.slice(2);
 
-async function captureScene(name, play, { context, backend }) {
+async function captureScene(name, runScene, { context, backend }) {
   const user = await createConsoleUser(context, backend);
-  await play(user, backend).catch((error) => user.errors.push(error.message));
+  await runScene(user, backend).catch((error) => user.errors.push(error.message));
   await user.page.mouse.move(0, 0);
   for (const viewport of VIEWPORTS) {
     await user.page.setViewportSize(viewport);
@@ -35,13 +36,13 @@ async function captureScene(name, play, { context, backend }) {
   console.log(user.errors.length === 0 ? name : `FAILED ${name}: ${user.errors.join('\n')}`);
 }
 
-/** Plays `scenes` in order, in one session of `email`, or signed out without one. */
+/** Runs `scenes` in order, in one session of `email`, or signed out without one. */
 async function captureScenes(scenes, email, { browser, backend }) {
   const context = await browser.newContext({ locale: 'en-AU', viewport: VIEWPORTS[0] });
   if (email) await (await createConsoleUser(context, backend)).signIn(email);
-  for (const [name, play] of Object.entries(scenes)) {
+  for (const [name, runScene] of Object.entries(scenes)) {
     if (filters.length === 0 || filters.some((filter) => name.includes(filter))) {
-      await captureScene(name, play, { context, backend });
+      await captureScene(name, runScene, { context, backend });
     }
   }
   await context.close();

@@ -2,7 +2,6 @@ const assert = require('node:assert/strict');
 const { test } = require('node:test');
 
 const { createClaim, decideClaim } = require('../../dev/backend/claims');
-const { getRelativeDate } = require('../../dev/backend/rows');
 const { backend, readDownload, signInAdmin } = require('./support');
 
 /** Creates a driver with a claim for each of `amounts`, oldest first, and signs their provider in. */
@@ -70,6 +69,21 @@ test('the state filter applies as soon as it changes', async () => {
   assert.equal(await getOpenAmount(admin), '$20.00');
 });
 
+test("a lease's claims stay limited to it when the state filter changes", async () => {
+  const { admin, driver } = await openClaims(['10.00']);
+  await admin.followLink('Leases');
+  await admin.followLink('Sam Example');
+  await admin.runAndWaitForPage(() => admin.page.locator('.row-link').click());
+
+  await admin.runAndWaitForPage(() => admin.findField('State').selectOption('Approved'));
+
+  const headerText = await admin.page.locator('.queue > header').innerText();
+  assert.match(
+    headerText,
+    new RegExp(`^Approved claims[^]*Only lease ${driver.leaseRow.lease_ref}`),
+  );
+});
+
 test('the receipt zooms and rotates', async () => {
   const { admin } = await openClaims(['10.00']);
   const image = admin.page.locator('.viewer img[style]');
@@ -93,6 +107,12 @@ test('a decision on a claim that the driver has withdrawn says so', async () => 
   assert.equal((await getClaim(0)).state, 'withdrawn');
 });
 
+test('the date paid starts as today', async () => {
+  const { admin } = await openClaims(['10.00'], { isApproved: true });
+
+  assert.equal(await admin.findField('Date paid').inputValue(), '2027-01-08');
+});
+
 test('selected claims are exported, then marked reimbursed with the date paid', async () => {
   const { admin, getClaim } = await openClaims(['10.00', '20.00', '5000.00'], { isApproved: true });
   await admin.findField('Select all').check();
@@ -100,11 +120,11 @@ test('selected claims are exported, then marked reimbursed with the date paid', 
   await admin.waitForText('$30.00');
 
   const csv = await readDownload(admin, () => admin.findButton('Export CSV').click());
-  await admin.fillFields({ 'Date paid': getRelativeDate(-1) });
+  await admin.fillFields({ 'Date paid': '2027-01-07' });
   await admin.submitConfirmedForm('Mark reimbursed');
 
   assert.deepEqual(csv.match(/[\d.]+(?=\r\n)/g), ['10.00', '20.00']);
-  assert.equal((await getClaim(1)).paid_on, getRelativeDate(-1));
+  assert.equal((await getClaim(1)).paid_on, '2027-01-07');
   assert.equal((await getClaim(2)).state, 'approved');
 });
 

@@ -46,6 +46,17 @@ test('an added staff member signs in, and sees Settings only once made an admin'
   assert.equal(await member.page.title(), 'Settings · Novalane');
 });
 
+test('an admin gives up their own role only after confirming', async () => {
+  const admin = await signInAdmin(await backend.createProvider(), '/settings/staff');
+  await admin.fillFields({ 'Work email': 'second.admin@example.com' });
+  await admin.findField('Role').selectOption('Admin');
+  await admin.submitForm('Add');
+
+  await admin.submitConfirmedForm('Make staff', admin.findRow('(you)'));
+
+  assert.equal(await admin.page.getByRole('status').innerText(), "You're no longer an admin.");
+});
+
 test('the last admin cannot be removed', async () => {
   const provider = await backend.createProvider();
   const admin = await signInAdmin(provider, '/settings/staff');

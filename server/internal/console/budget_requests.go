@@ -29,6 +29,9 @@ type requestReview struct {
 	CategoryCheck check
 }
 
+// IsUndecided reports whether staff can approve or decline the request.
+func (r requestReview) IsUndecided() bool { return r.State == model.RequestPending }
+
 type budgetRequestsPage struct {
 	Queue  requestQueue
 	Review *requestReview

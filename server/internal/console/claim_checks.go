@@ -2,6 +2,7 @@ package console
 
 import (
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -17,6 +18,8 @@ const (
 	toneWarning = "primary"
 	toneInfo    = "info"
 )
+
+var toneOrder = []string{toneWarning, toneInfo, tonePassed}
 
 // check is one line of the review page. ClaimID links to another claim.
 type check struct {
@@ -38,6 +41,7 @@ var riskTexts = map[budget.RiskReason]string{
 	budget.RiskProjection:     "%s is heading over budget",
 }
 
+// listClaimChecks puts warnings first, because a short window shows only the first lines.
 func listClaimChecks(row claim.ProviderRow, leaseAccount account) (checks []check) {
 	if row.Kind == model.ClaimKindHomeCharging {
 		checks = append(checks, describeDistance(row.Claim))
@@ -47,13 +51,14 @@ func listClaimChecks(row claim.ProviderRow, leaseAccount account) (checks []chec
 			compareWithReceipt("Date", row.ReceiptDate, row.OCRDate, formatDate))
 	}
 	checks = append(checks, listDuplicateChecks(row.Duplicates)...)
-	if row.State != model.ClaimSubmitted && row.State != model.ClaimApproved {
-		return checks
+	if slices.Contains(model.PendingClaimStates, row.State) {
+		if available := leaseAccount.Balance.Available; available != nil && row.Amount.GreaterThan(*available) {
+			checks = append(checks, check{Tone: toneWarning, Text: "More than the balance"})
+		}
+		checks = append(checks, checkCategory(leaseAccount.Category))
 	}
-	if available := leaseAccount.Balance.Available; available != nil && row.Amount.GreaterThan(*available) {
-		checks = append(checks, check{Tone: toneWarning, Text: "More than the balance"})
-	}
-	return append(checks, checkCategory(leaseAccount.Category))
+	slices.SortStableFunc(checks, func(a, b check) int { return slices.Index(toneOrder, a.Tone) - slices.Index(toneOrder, b.Tone) })
+	return checks
 }
 
 // compareWithReceipt compares the driver's value with the one read from the photo, which is nil if none was read.

@@ -33,6 +33,9 @@ type claimReview struct {
 	Checks []check
 }
 
+// IsUndecided reports whether staff can approve or reject the claim.
+func (c claimReview) IsUndecided() bool { return c.State == model.ClaimSubmitted }
+
 type claimsPage struct {
 	Queue  claimQueue
 	Review *claimReview
@@ -67,8 +70,10 @@ func (q claimQueue) IsHistory() bool {
 	return !slices.Contains(model.PendingClaimStates, q.Filter.State)
 }
 
-// IsFiltered reports whether anything but the state narrows the queue.
-func (q claimQueue) IsFiltered() bool { return q.Filter.CategoryName != "" || q.Filter.LeaseIDs != nil }
+// IsAllSubmitted reports whether the queue is the one that the sidebar counts.
+func (q claimQueue) IsAllSubmitted() bool {
+	return q.Filter.State == model.ClaimSubmitted && q.Filter.CategoryName == "" && q.Filter.LeaseIDs == nil
+}
 
 // StateOptions lists the choices of the state filter.
 func (claimQueue) StateOptions() []option { return listStateOptions(claimStates) }

@@ -1,6 +1,7 @@
 package console_test
 
 import (
+	"html"
 	"net/http"
 	"net/url"
 	"testing"
@@ -33,6 +34,14 @@ func TestReviewFlagsCardTransactionWithSameAmountAndDate(t *testing.T) {
 	text := owner.admin.getText(buildClaimPath(owner.createClaim("82.40")))
 
 	require.Contains(t, text, "Same amount and date as a card payment Fuel · $82.40 · 9 Jan 2027")
+}
+
+func TestReviewListsWarningsFirst(t *testing.T) {
+	owner := newTenant(t)
+
+	text := owner.admin.getText(buildClaimPath(owner.createClaim("1500")))
+
+	require.Regexp(t, "More than the balance.*Amount wasn't read.*No similar claim", text)
 }
 
 func TestReviewShowsDistanceOfHomeChargingClaim(t *testing.T) {
@@ -80,6 +89,19 @@ func TestDecisionOpensFollowingClaimAndKeepsFilters(t *testing.T) {
 	response := owner.admin.postForm(buildClaimPath(second)+"/decision?category=Fuel", url.Values{"state": {"approved"}})
 
 	require.Equal(t, buildClaimPath(third)+"?category=Fuel&state=submitted", getLocation(response))
+}
+
+func TestNextShortcutLeadsFromLastClaimOfPageToNextPage(t *testing.T) {
+	owner := newTenant(t)
+	claims := make([]model.Claim, 51)
+	for index := range claims {
+		claims[index] = owner.createClaim("10")
+	}
+
+	response := owner.admin.Get(buildClaimPath(claims[49]))
+
+	expectedLink := `data-shortcut="j" href="` + owner.admin.getNextPagePath("/console/claims") + `"`
+	require.Contains(t, html.UnescapeString(string(response.Body)), expectedLink)
 }
 
 func TestRejectionNeedsReason(t *testing.T) {

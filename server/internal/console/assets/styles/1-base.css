@@ -41,7 +41,7 @@ body {
   overflow-wrap: break-word;
 }
 
-h1, h2, h3, p, dl, dd, ul, ol, figure {
+h1, h2, p, dl, dd, ul, ol, figure {
   margin: 0;
 }
 
@@ -129,4 +129,5 @@ kbd {
 .align-end { text-align: end; }
 .no-wrap { white-space: nowrap; }
 .user-text { overflow-wrap: anywhere; white-space: pre-line; }
+.clamp { display: -webkit-box; overflow: hidden; -webkit-box-orient: vertical; -webkit-line-clamp: 2; }
 .truncate { display: block; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }

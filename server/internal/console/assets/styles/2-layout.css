@@ -147,7 +147,7 @@
 
 .sign-in > main > * { max-width: 380px; margin: auto; }
 
-@media (width < 1100px) {
+@media (width < 1260px) {
   .shell { grid-template-columns: 104px minmax(0, 1fr); }
   .sidebar { padding-inline: 4px; }
   .brand, .account { justify-content: center; padding-inline: 0; }

@@ -11,7 +11,8 @@
 
 .card hr { width: 100%; margin: 0; border: 0; border-top: 1px solid var(--divider); }
 .card-accent { border-color: var(--border-accent); border-radius: 16px; background: var(--surface-accent); }
-.card-flush { gap: 0; padding: 0; overflow: hidden; }
+/* A flush card holds a table, and scrolls if that is too wide. */
+.card-flush { position: relative; gap: 0; padding: 0; overflow-x: auto; }
 .card-flush > header { min-height: 56px; padding: 10px 16px; border-bottom: 1px solid var(--border); }
 .card-flush > footer { padding: 10px 16px; border-top: 1px solid var(--border); }
 
@@ -113,7 +114,6 @@ progress::-moz-progress-bar { border-radius: 3px; background: var(--tone); }
   .spinner { animation-duration: 4s; }
 }
 
-.table-scroll { position: relative; overflow-x: auto; }
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 10px 8px; text-align: start; }
 :is(th, td):first-child { padding-left: 16px; }
@@ -124,6 +124,9 @@ td progress { min-width: 64px; margin-top: 6px; }
 tbody tr:has(a, input):hover { background: var(--surface-raised); }
 tbody tr:has([type='checkbox']:checked) { background: var(--surface-accent); }
 .cell-shrink { width: 1%; }
+/* A max-width of 0 stops truncated text from widening the table. */
+.cell-text { width: 30%; max-width: 0; }
+td .reference { max-width: 130px; }
 .table-top td { vertical-align: top; }
 
 /* The link covers its whole row. */
@@ -132,6 +135,7 @@ tr:has(.row-link) { position: relative; }
 .row-link:hover { text-decoration: none; }
 
 .changes { display: grid; gap: 2px; font-size: 13px; overflow-wrap: anywhere; }
+.changes-inline .changes { display: flex; flex-wrap: wrap; column-gap: 16px; }
 .changes del, .changes ins { display: inline-block; text-decoration: none; }
 .changes del { color: var(--text-secondary); }
 
@@ -148,7 +152,7 @@ dialog::backdrop { background: var(--backdrop); }
 dialog .empty { grid-template-columns: 100%; padding: 28px 24px 24px; }
 dialog .button-pair { width: 100%; margin-top: 8px; }
 
-@media (width < 1100px) {
+@media (width < 1000px) {
   .wide-only { display: none; }
-  td { max-width: 200px; }
+  td { max-width: 180px; }
 }

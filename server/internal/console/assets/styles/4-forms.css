@@ -77,16 +77,18 @@ select.input {
 /* A control without a label lines up with the inputs of its labelled neighbours. */
 .toolbar:has(.field) > :where(:not(.field)) { margin-top: 24px; }
 
-.option { display: flex; align-items: center; gap: 12px; cursor: pointer; }
-
 .option-grid { display: grid; grid-template-columns: repeat(auto-fit, minmax(210px, 1fr)); gap: 12px; }
 /* Only balances and budgets are snapshots. */
 form:not(:has([value='balances']:checked, [value='budgets']:checked)) .snapshot-date { display: none; }
 
 .option-card {
+  display: flex;
+  align-items: center;
+  gap: 12px;
   padding: 12px 14px;
   border: 1px solid var(--border-strong);
   border-radius: 10px;
+  cursor: pointer;
 }
 
 .option-card:has(:checked) { border-color: var(--border-accent); background: var(--surface-accent); }
@@ -119,7 +121,7 @@ form:not(:has([value='balances']:checked, [value='budgets']:checked)) .snapshot-
 
 .secret { flex: 1; font-size: 16px; overflow-wrap: anywhere; user-select: all; }
 
-@media (width < 1100px) {
+@media (width < 1000px) {
   .toolbar.toolbar-long > .search { flex-basis: 100%; margin-top: 0; }
 }
 

@@ -31,24 +31,17 @@
   outline-offset: -2px;
 }
 
-.queue-item .caption { grid-column: 1 / -1; }
+.queue-item .caption { display: flex; grid-column: 1 / -1; gap: 4px; white-space: nowrap; }
 .queue-item:hover { background: var(--surface); text-decoration: none; }
 .queue-item[aria-current] { background: var(--surface-accent); box-shadow: inset 3px 0 var(--primary); }
 
-.split-detail { display: flex; flex-direction: column; gap: 16px; min-height: 0; padding: 24px; }
-.split-detail > .empty { flex: 1; }
-
-.review {
-  display: grid;
-  flex: 1;
-  grid-template: minmax(0, 1fr) / minmax(0, 1fr) 320px;
-  gap: 24px;
-  min-height: 0;
-}
-
-.review-panel, .review-facts { display: flex; flex-direction: column; gap: 12px; min-height: 0; }
+.review { display: flex; gap: 24px; min-height: 0; padding: 24px; }
+.review-subject, .review-panel, .review-facts { display: flex; flex-direction: column; gap: 12px; min-height: 0; }
+.review-subject { flex: 1; min-width: 0; }
+.review-subject > .empty { flex: 1; }
+.review-panel { flex: none; width: 320px; }
 .review-facts { flex: 1; overflow-y: auto; }
-.review-panel-compact .review-facts { flex: 0 1 auto; }
+.review-facts-compact { flex: 0 1 auto; }
 .review-facts > *, .review-panel > form { flex: none; }
 .review-panel > form { gap: 12px; }
 .review .card-accent { gap: 12px; }
@@ -56,6 +49,7 @@
 
 .viewer {
   position: relative;
+  flex: 1;
   overflow: hidden;
   border: 1px solid var(--border);
   border-radius: 12px;
@@ -69,20 +63,24 @@
 .viewer-controls output { width: 44px; color: var(--text-secondary); font-size: 13px; text-align: center; }
 .viewer > .empty { height: 100%; }
 
-@media (width < 1100px) {
-  .split { grid-template: auto minmax(560px, 1fr) / 100%; }
+@media (width < 1260px) {
+  .review { gap: 16px; padding: 16px; }
+  .review-panel { width: 300px; }
+}
+
+/* The queue becomes a strip above the open item, and a short window scrolls. */
+@media (width < 1000px) {
+  .split { grid-template: max-content minmax(600px, 1fr) / 100%; min-height: min-content; }
   .queue { border-right: 0; }
-  .queue > header { padding-inline: 20px; }
   .queue-items, .queue-items ol { display: flex; align-items: center; }
   .queue-items:has(li) { border-bottom: 1px solid var(--border); }
-  .queue-item { width: 220px; padding-inline: 20px; border-right: 1px solid var(--border); border-bottom: 0; }
+  .queue-item { width: 220px; border-right: 1px solid var(--border); border-bottom: 0; }
   .queue-item[aria-current] { box-shadow: inset 0 -3px var(--primary); }
-  .split-detail { padding: 20px; }
-  .review { grid-template-columns: minmax(0, 1fr) 300px; gap: 16px; }
 }
 
 @media (width < 700px) {
   .split { height: auto; }
-  .review { grid-template: auto / 100%; }
-  .viewer { height: 420px; }
+  .review { flex-direction: column; }
+  .review-panel { width: auto; }
+  .viewer { min-height: 420px; }
 }

@@ -14,24 +14,22 @@
   {{with .Data.Lease}}{{template "lease-filter" dict "Lease" . "ClearPath" "/console/audit"}}{{end}}
   <section class="card card-flush">
     {{if .Data.Entries.Items}}
-    <div class="table-scroll">
-      <table class="table-top">
-        <thead><tr><th>When</th><th>Who</th><th>What</th><th>Old and new values</th></tr></thead>
-        <tbody>
-          {{range .Data.Entries.Items}}
-          <tr>
-            <td class="no-wrap">{{$.FormatDay .CreatedAt}}<span class="caption">{{$.FormatTime .CreatedAt}}</span></td>
-            <td>{{.ActorName}}{{if ne .ActorName (formatLabel .ActorType)}}<span class="caption">{{formatLabel .ActorType}}</span>{{end}}</td>
-            <td>
-              <strong>{{formatLabel .Action}}</strong>
-              {{if .LeaseID}}<a class="caption" href="/console/leases/{{.LeaseID}}">{{.Subject}}</a>{{else}}<span class="caption">{{.Subject}}</span>{{end}}
-            </td>
-            <td>{{template "changes" .Changes}}</td>
-          </tr>
-          {{end}}
-        </tbody>
-      </table>
-    </div>
+    <table class="table-top">
+      <thead><tr><th>When</th><th>Who</th><th>What</th><th>Old and new values</th></tr></thead>
+      <tbody>
+        {{range .Data.Entries.Items}}
+        <tr>
+          <td class="no-wrap">{{$.FormatDay .CreatedAt}}<span class="caption">{{$.FormatTime .CreatedAt}}</span></td>
+          <td>{{.ActorName}}{{if ne .ActorName (formatLabel .ActorType)}}<span class="caption">{{formatLabel .ActorType}}</span>{{end}}</td>
+          <td>
+            <strong>{{formatLabel .Action}}</strong>
+            {{if .LeaseID}}<a class="caption" href="/console/leases/{{.LeaseID}}">{{.Subject}}</a>{{else}}<span class="caption">{{.Subject}}</span>{{end}}
+          </td>
+          <td>{{template "changes" .Changes}}</td>
+        </tr>
+        {{end}}
+      </tbody>
+    </table>
     {{else}}
     {{template "empty" dict "Icon" "search" "Title" "No changes match" "Text" "Try fewer words or a wider range of dates." "LinkPath" "/console/audit" "LinkLabel" "Clear the search"}}
     {{end}}

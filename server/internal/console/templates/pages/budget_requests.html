@@ -1,56 +1,33 @@
 {{define "title"}}Budget requests{{end}}
 
-{{define "content"}}
-{{$queue := .Data.Queue}}
+{{define "content"}}{{template "review-layout" dict "View" . "Path" "/console/budget-requests" "ItemName" "request"}}{{end}}
+
+{{define "queue-header"}}
 {{$state := .Query.Get "state"}}
-<div class="split">
-  <section class="queue" aria-label="Queue">
-    <header>
-      <div>
-        <h1>{{formatLabel $state}} requests</h1>
-        <p class="caption">{{if eq $state "pending"}}{{formatCount .Counts.PendingRequests}} waiting · oldest first{{else}}Newest first{{end}}</p>
-      </div>
-      <form class="toolbar" action="/console/budget-requests">
-        {{template "filter-select" dict "Form" .Query "Name" "state" "Label" "State" "Options" $queue.StateOptions}}
-      </form>
-    </header>
-    <div class="queue-items">
-      <ol>
-        {{range $queue.Items}}
-        <li>
-          <a class="queue-item" href="{{$.KeepQuery (printf "/console/budget-requests/%s" .ID)}}" {{if eq .ID $.Data.Review.ID}}aria-current="true"{{end}}>
-            <strong class="truncate">{{template "driver-name" .}}</strong>
-            <strong>{{formatSigned (.NewAnnual.Sub .PreviousAnnual)}}</strong>
-            <span class="caption truncate">{{.CategoryName}} · {{$.FormatAge .CreatedAt}}</span>
-          </a>
-        </li>
-        {{end}}
-      </ol>
-      {{template "pager" .GetPageLinks "/console/budget-requests" $queue.NextCursor}}
-    </div>
-    {{template "queue-shortcuts" dict "View" . "Path" "/console/budget-requests" "Queue" $queue}}
-  </section>
-  <div class="split-detail">
-    {{template "notices" .}}
-    {{if .Data.Review}}
-    <div class="review">
-      {{template "request-context" .}}
-      <div class="review-panel review-panel-compact">
-        {{template "request-facts" .}}
-        {{if eq .Data.Review.State "pending"}}{{template "request-decision" .}}
-        {{else if $queue.NextID}}<a class="button" href="{{.KeepQuery (printf "/console/budget-requests/%s" $queue.NextID)}}">Open the next request</a>{{end}}
-      </div>
-    </div>
-    {{else if eq $state "pending"}}
-    {{template "empty" dict "Icon" "check" "Tone" "success" "Title" "No requests waiting" "Text" "When a driver asks to change a budget, it appears here."}}
-    {{else}}
-    {{template "empty" dict "Icon" "pie" "Title" (printf "No %s requests" $state) "Text" "Requests are listed here once they are decided."}}
-    {{end}}
-  </div>
+<div>
+  <h1>{{formatLabel $state}} requests</h1>
+  <p class="caption">{{if eq $state "pending"}}{{formatCount .Counts.PendingRequests}} waiting · oldest first{{else}}Newest first{{end}}</p>
 </div>
+<form class="toolbar" action="/console/budget-requests">
+  {{template "filter-select" dict "Form" .Query "Name" "state" "Label" "State" "Options" .Data.Queue.StateOptions}}
+</form>
 {{end}}
 
-{{define "request-context"}}
+{{define "queue-item"}}
+<strong>{{formatSigned (.Row.NewAnnual.Sub .Row.PreviousAnnual)}}</strong>
+<span class="caption"><span class="truncate">{{.Row.CategoryName}}</span> · {{.View.FormatAge .Row.CreatedAt}}</span>
+{{end}}
+
+{{define "queue-empty"}}
+{{$state := .Query.Get "state"}}
+{{if eq $state "pending"}}
+{{template "empty" dict "Icon" "check" "Tone" "success" "Title" "No requests waiting" "Text" "When a driver asks to change a budget, it appears here."}}
+{{else}}
+{{template "empty" dict "Icon" "pie" "Title" (printf "No %s requests" $state) "Text" "Requests are listed here once they are decided."}}
+{{end}}
+{{end}}
+
+{{define "review-subject"}}
 {{$request := .Data.Review}}
 {{$figures := $request.Category}}
 <div class="review-facts">
@@ -82,9 +59,9 @@
 </div>
 {{end}}
 
-{{define "request-facts"}}
+{{define "review-facts"}}
 {{$request := .Data.Review}}
-<div class="review-facts">
+<div class="review-facts review-facts-compact">
   <section class="card card-accent" aria-label="Request">
     <div>
       <div class="spread"><h2 class="headline">{{$request.NewAnnual.FormatCurrency}}</h2>{{template "state-chip" $request.State}}</div>
@@ -101,13 +78,13 @@
   {{with $request.DecidedAt}}
   <section class="card">
     <dl class="details"><dt>{{formatLabel $request.State}}</dt><dd>{{$.FormatInstant .}}</dd></dl>
-    {{with $request.Reason}}<hr><p><span class="caption">Reason</span><span class="user-text">{{.}}</span></p>{{end}}
+    {{template "decision-reason" $request.Reason}}
   </section>
   {{end}}
 </div>
 {{end}}
 
-{{define "request-decision"}}
+{{define "review-decision"}}
 {{$request := .Data.Review}}
 <form class="stack" method="post" action="{{.KeepQuery (printf "/console/budget-requests/%s/decision" $request.ID)}}">
   {{/* Enter in the deduction field presses a form's first button, which must not be Decline. */}}

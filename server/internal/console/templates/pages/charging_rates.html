@@ -17,7 +17,7 @@
   <section class="card card-flush">
     {{if .Data}}
     <table>
-      <thead><tr><th>Starts on</th><th class="align-end">Cents per km</th><th></th><th><span class="visually-hidden">Actions</span></th></tr></thead>
+      <thead><tr><th>Starts on</th><th class="align-end">Cents per km</th><th></th>{{template "actions-heading"}}</tr></thead>
       <tbody>
         {{range .Data}}
         <tr>

@@ -1,63 +1,43 @@
 {{define "title"}}Claims{{end}}
 
-{{define "content"}}
+{{define "content"}}{{template "review-layout" dict "View" . "Path" "/console/claims" "ItemName" "claim"}}{{end}}
+
+{{define "queue-header"}}
 {{$queue := .Data.Queue}}
-{{$isWaiting := and (eq $queue.Filter.State "submitted") (not $queue.IsFiltered)}}
-<div class="split">
-  <section class="queue" aria-label="Queue">
-    <header>
-      <div>
-        <h1>{{formatLabel $queue.Filter.State}} claims</h1>
-        <p class="caption">{{if $isWaiting}}{{formatCount .Counts.SubmittedClaims}} waiting · oldest first{{else if $queue.IsHistory}}Newest first{{else}}Oldest first{{end}}</p>
-      </div>
-      <form class="toolbar" action="/console/claims" role="search">
-        {{template "search-box" dict "Form" .Query "Label" "Name, email, rego or reference"}}
-        {{template "filter-select" dict "Form" .Query "Name" "state" "Label" "State" "Options" $queue.StateOptions}}
-        {{template "filter-select" dict "Form" .Query "Name" "category" "Label" "Category" "Options" $queue.CategoryOptions}}
-      </form>
-      {{template "lease-selection" dict "Selection" $queue.Selection "ClearPath" "/console/claims"}}
-    </header>
-    <div class="queue-items">
-      <ol>
-        {{range $queue.Items}}
-        <li>
-          <a class="queue-item" href="{{$.KeepQuery (printf "/console/claims/%s" .ID)}}" {{if eq .ID $.Data.Review.ID}}aria-current="true"{{end}}>
-            <strong class="truncate">{{template "driver-name" .}}</strong>
-            <strong>{{.Amount.FormatCurrency}}</strong>
-            <span class="caption truncate">{{.CategoryName}} · {{if and .Duplicates (not $queue.IsHistory)}}<span class="warning">Possible duplicate</span>{{else}}{{$.FormatAge .CreatedAt}}{{end}}</span>
-          </a>
-        </li>
-        {{end}}
-      </ol>
-      {{template "pager" .GetPageLinks "/console/claims" $queue.NextCursor}}
-    </div>
-    {{template "queue-shortcuts" dict "View" . "Path" "/console/claims" "Queue" $queue}}
-  </section>
-  <div class="split-detail">
-    {{template "notices" .}}
-    {{if .Data.Review}}
-    <div class="review">
-      {{template "receipt-viewer" .Data.Review}}
-      <div class="review-panel">
-        {{template "claim-facts" .}}
-        {{if eq .Data.Review.State "submitted"}}{{template "claim-decision" .}}
-        {{else if $queue.NextID}}<a class="button" href="{{.KeepQuery (printf "/console/claims/%s" $queue.NextID)}}">Open the next claim</a>{{end}}
-      </div>
-    </div>
-    {{else if $isWaiting}}
-    {{template "empty" dict "Icon" "check" "Tone" "success" "Title" "No claims waiting" "Text" "New claims appear here when drivers submit them."}}
-    {{else}}
-    {{template "empty" dict "Icon" "search" "Title" "No claims match" "Text" "Try another state or category, or a shorter search." "LinkPath" "/console/claims" "LinkLabel" "Clear the filters"}}
-    {{end}}
-  </div>
+<div>
+  <h1>{{formatLabel $queue.Filter.State}} claims</h1>
+  <p class="caption">{{if $queue.IsAllSubmitted}}{{formatCount .Counts.SubmittedClaims}} waiting · oldest first{{else if $queue.IsHistory}}Newest first{{else}}Oldest first{{end}}</p>
 </div>
+<form class="toolbar" action="/console/claims" role="search">
+  {{with $queue.Selection.Lease}}<input type="hidden" name="lease" value="{{.ID}}">{{else}}{{template "lease-search-box" .Query}}{{end}}
+  {{template "filter-select" dict "Form" .Query "Name" "state" "Label" "State" "Options" $queue.StateOptions}}
+  {{template "filter-select" dict "Form" .Query "Name" "category" "Label" "Category" "Options" $queue.CategoryOptions}}
+</form>
+{{template "lease-selection" dict "Selection" $queue.Selection "ClearPath" "/console/claims"}}
 {{end}}
 
-{{define "receipt-viewer"}}
+{{define "queue-item"}}
+<strong>{{.Row.Amount.FormatCurrency}}</strong>
+<span class="caption">
+  <span class="truncate">{{.Row.CategoryName}}</span> ·
+  {{if and .Row.Duplicates (not .View.Data.Queue.IsHistory)}}<span class="warning">Possible duplicate</span>{{else}}{{.View.FormatAge .Row.CreatedAt}}{{end}}
+</span>
+{{end}}
+
+{{define "queue-empty"}}
+{{if .Data.Queue.IsAllSubmitted}}
+{{template "empty" dict "Icon" "check" "Tone" "success" "Title" "No claims waiting" "Text" "New claims appear here when drivers submit them."}}
+{{else}}
+{{template "empty" dict "Icon" "search" "Title" "No claims match" "Text" "Try another state or category, or a shorter search." "LinkPath" "/console/claims" "LinkLabel" "Clear the filters"}}
+{{end}}
+{{end}}
+
+{{define "review-subject"}}
+{{$claim := .Data.Review}}
 <figure class="viewer">
   <div class="viewer-viewport" tabindex="0" role="group" aria-label="Photo">
     <div class="viewer-frame">
-      <img src="/console/claims/{{.ID}}/image" alt="{{if eq .Kind "home_charging"}}Odometer{{else}}Receipt{{end}} photo">
+      <img src="/console/claims/{{$claim.ID}}/image" alt="{{if eq $claim.Kind "home_charging"}}Odometer{{else}}Receipt{{end}} photo">
     </div>
   </div>
   <div class="viewer-controls">
@@ -65,7 +45,7 @@
     <output aria-label="Zoom">100%</output>
     <button class="button button-quiet button-icon" data-action="zoom-in" data-shortcut="+ =" aria-label="Zoom in" title="Zoom in (+)">{{template "icon" "zoom-in"}}</button>
     <button class="button button-quiet button-icon" data-action="rotate" data-shortcut="t" aria-label="Rotate" title="Rotate (T)">{{template "icon" "rotate"}}</button>
-    <a class="button button-quiet button-icon" href="/console/claims/{{.ID}}/image" target="_blank" aria-label="Open in a new tab" title="Open in a new tab">{{template "icon" "open"}}</a>
+    <a class="button button-quiet button-icon" href="/console/claims/{{$claim.ID}}/image" target="_blank" aria-label="Open in a new tab" title="Open in a new tab">{{template "icon" "open"}}</a>
   </div>
   <div class="empty" hidden>
     <span class="icon-disc tone-error">{{template "icon" "receipt"}}</span>
@@ -75,7 +55,7 @@
 </figure>
 {{end}}
 
-{{define "claim-facts"}}
+{{define "review-facts"}}
 {{$claim := .Data.Review}}
 <div class="review-facts">
   <section class="card card-accent" aria-label="Claim">
@@ -92,19 +72,19 @@
     </dl>
   </section>
   <ul class="card checks" aria-label="Checks">{{range $claim.Checks}}{{template "check" .}}{{end}}</ul>
-  {{if ne $claim.State "submitted"}}
+  {{if not $claim.IsUndecided}}
   <section class="card" aria-label="Timeline">
     <dl class="details">
       {{range $claim.Events}}<dt>{{formatLabel .State}}</dt><dd>{{$.FormatInstant .At}}</dd>{{end}}
       {{with $claim.PaidOn}}<dt>Paid</dt><dd>{{formatDate .}}</dd>{{end}}
     </dl>
-    {{with $claim.Reason}}<hr><p><span class="caption">Reason</span><span class="user-text">{{.}}</span></p>{{end}}
+    {{template "decision-reason" $claim.Reason}}
   </section>
   {{end}}
 </div>
 {{end}}
 
-{{define "claim-decision"}}
+{{define "review-decision"}}
 <form class="stack" method="post" action="{{.KeepQuery (printf "/console/claims/%s/decision" .Data.Review.ID)}}">
   {{template "reason-field" dict "Form" .Form "Label" "Reason (needed to reject)" "ButtonID" "reject"}}
   <div class="button-pair">

@@ -6,12 +6,7 @@
   {{template "notices" .}}
   <form class="card" method="post" action="/console/imports" enctype="multipart/form-data">
     <div class="option-grid" role="radiogroup" aria-label="What the file holds">
-      {{range .Data.Kinds}}
-      <label class="option option-card">
-        <input type="radio" name="kind" value="{{.Value}}" {{if $.Form.IsSelected "kind" .Value}}checked{{end}}>
-        <span><strong>{{.Label}}</strong><span class="caption">{{.Description}}</span></span>
-      </label>
-      {{end}}
+      {{template "option-cards" dict "Form" .Form "Name" "kind" "Type" "radio" "Options" .Data.Kinds}}
     </div>
     <div class="fields snapshot-date">
       {{template "text-field" dict "Form" .Form "Name" "as_of" "Label" "Figures as of" "Type" "date" "Hint" "Needed only if the file has no as_of column."}}
@@ -22,35 +17,30 @@
         Download a template:
         {{range $index, $kind := .Data.Kinds}}{{if $index}} · {{end}}<a class="link" href="/console/imports/templates/{{.Value}}">{{.Label}}</a>{{end}}
       </p>
-      <div class="row row-end">
-        <span class="caption" role="status" data-busy-note hidden>Uploading…</span>
-        <button class="button button-primary">Preview import</button>
-      </div>
+      {{template "upload-button" "Preview import"}}
     </div>
   </form>
   <section class="card card-flush">
     <header class="spread"><h2>History</h2></header>
     {{if .Data.Imports.Items}}
-    <div class="table-scroll">
-      <table>
-        <thead><tr><th>Import</th><th>When</th><th class="align-end">New</th><th class="align-end">Changed</th><th class="align-end wide-only">Unchanged</th><th class="align-end">Result</th></tr></thead>
-        <tbody>
-          {{range .Data.Imports.Items}}
-          <tr>
-            <td>
-              <a class="row-link" href="/console/imports/{{.ID}}"><strong>{{formatLabel .Kind}}</strong></a>
-              <span class="caption truncate">{{or .FileName "Sent by your feed"}}</span>
-            </td>
-            <td><span class="no-wrap">{{$.FormatInstant .CreatedAt}}</span><span class="caption truncate">{{.ActorName}}</span></td>
-            <td class="align-end">{{formatNumber .CreatedCount}}</td>
-            <td class="align-end">{{formatNumber .UpdatedCount}}</td>
-            <td class="align-end wide-only">{{formatNumber .UnchangedCount}}</td>
-            <td class="align-end">{{template "state-chip" .State}}</td>
-          </tr>
-          {{end}}
-        </tbody>
-      </table>
-    </div>
+    <table>
+      <thead><tr><th>Import</th><th>When</th><th class="align-end">New</th><th class="align-end">Changed</th><th class="align-end wide-only">Unchanged</th><th class="align-end">Result</th></tr></thead>
+      <tbody>
+        {{range .Data.Imports.Items}}
+        <tr>
+          <td>
+            <a class="row-link" href="/console/imports/{{.ID}}"><strong>{{formatLabel .Kind}}</strong></a>
+            <span class="caption truncate">{{or .FileName "Sent by your feed"}}</span>
+          </td>
+          <td><span class="no-wrap">{{$.FormatInstant .CreatedAt}}</span><span class="caption truncate">{{.ActorName}}</span></td>
+          <td class="align-end">{{formatNumber .CreatedCount}}</td>
+          <td class="align-end">{{formatNumber .UpdatedCount}}</td>
+          <td class="align-end wide-only">{{formatNumber .UnchangedCount}}</td>
+          <td class="align-end">{{template "state-chip" .State}}</td>
+        </tr>
+        {{end}}
+      </tbody>
+    </table>
     {{else}}
     {{template "empty" dict "Icon" "upload" "Title" "Nothing imported yet" "Text" "Files that you upload and data that your feed sends are listed here."}}
     {{end}}

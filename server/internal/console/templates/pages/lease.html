@@ -58,31 +58,29 @@
 <section class="card card-flush" aria-label="Budgets">
   <header class="spread"><h2>Budgets</h2><a class="button button-small" href="/console/leases/{{.Lease.ID}}/budgets/new">Add a budget</a></header>
   {{if .Categories}}
-  <div class="table-scroll">
-    <table>
-      <thead>
-        <tr>
-          <th>Category</th><th class="align-end">Budget</th><th class="align-end">Spent</th><th class="align-end wide-only">Remaining</th>
-          <th class="align-end">Projected</th><th class="cell-shrink"><span class="visually-hidden">Actions</span></th>
-        </tr>
-      </thead>
-      <tbody>
-        {{range .Categories}}
-        <tr>
-          <td class="tone-{{if .Remaining.IsNegative}}error{{else if .IsAtRisk}}primary{{else}}success{{end}}">
-            <div class="row"><strong>{{.Category.Name}}</strong>{{if .IsAtRisk}}<span class="chip">Over-budget risk</span>{{end}}</div>
-            <progress max="100" value="{{.SpentPercent}}" aria-label="Share of the budget spent"></progress>
-          </td>
-          <td class="align-end">{{template "amount" .Category.AnnualBudget}}</td>
-          <td class="align-end">{{template "amount" .Spent}}</td>
-          <td class="align-end wide-only">{{template "amount" .Remaining}}</td>
-          <td class="align-end">{{template "amount" .Projection}}</td>
-          <td><a class="button button-small" href="/console/leases/{{$.Lease.ID}}/budgets/{{.Category.ID}}" aria-label="Edit {{.Category.Name}}">Edit</a></td>
-        </tr>
-        {{end}}
-      </tbody>
-    </table>
-  </div>
+  <table>
+    <thead>
+      <tr>
+        <th>Category</th><th class="align-end">Budget</th><th class="align-end">Spent</th><th class="align-end wide-only">Remaining</th>
+        <th class="align-end">Projected</th>{{template "actions-heading"}}
+      </tr>
+    </thead>
+    <tbody>
+      {{range .Categories}}
+      <tr>
+        <td class="tone-{{if .Remaining.IsNegative}}error{{else if .IsAtRisk}}primary{{else}}success{{end}}">
+          <div class="row"><strong>{{.Category.Name}}</strong>{{if .IsAtRisk}}<span class="chip">Over-budget risk</span>{{end}}</div>
+          <progress max="100" value="{{.SpentPercent}}" aria-label="Share of the budget spent"></progress>
+        </td>
+        <td class="align-end">{{template "amount" .Category.AnnualBudget}}</td>
+        <td class="align-end">{{template "amount" .Spent}}</td>
+        <td class="align-end wide-only">{{template "amount" .Remaining}}</td>
+        <td class="align-end">{{template "amount" .Projection}}</td>
+        <td><a class="button button-small" href="/console/leases/{{$.Lease.ID}}/budgets/{{.Category.ID}}" aria-label="Edit {{.Category.Name}}">Edit</a></td>
+      </tr>
+      {{end}}
+    </tbody>
+  </table>
   {{else}}<p class="empty-line">No budgets yet. The driver needs at least one to make a claim.</p>{{end}}
 </section>
 {{end}}

@@ -7,36 +7,34 @@
   {{if .Data.Rows}}
   <form class="stack" method="post" action="{{.KeepQuery "/console/reimbursements"}}" data-selection>
     <section class="card card-flush">
-      <div class="table-scroll">
-        <table>
-          <thead>
-            <tr>
-              <th class="cell-shrink"><input type="checkbox" aria-label="Select all" data-select-all></th>
-              <th>Driver</th><th>Claim</th><th class="align-end">Balance</th><th class="align-end">Amount</th>
-            </tr>
-          </thead>
-          <tbody>
-            {{range .Data.Rows}}
-            <tr>
-              <td>
-                <input type="checkbox" name="claim_id" value="{{.ID}}" data-cents="{{.Amount.Cents}}"
-                  aria-label="{{.Amount.FormatCurrency}} for {{template "driver-name" .}}" {{if $.Form.IsSelected "claim_id" .ID.String}}checked{{end}}>
-              </td>
-              <td><a href="/console/leases/{{.LeaseID}}"><strong class="truncate">{{template "driver-name" .}}</strong></a><span class="caption truncate">{{.LeaseRef}} · {{.Rego}}</span></td>
-              <td>
-                <div class="row">
-                  <div><a href="/console/claims/{{.ID}}?state=approved">{{.CategoryName}}</a><span class="caption">{{formatDate .ReceiptDate}}</span></div>
-                  {{if .IsAboveBalance}}<span class="chip tone-error">Above balance</span>{{end}}
-                  {{if .Duplicates}}<span class="chip tone-primary">Possible duplicate</span>{{end}}
-                </div>
-              </td>
-              <td class="align-end secondary">{{with .Available}}{{template "amount" .}}{{else}}None yet{{end}}</td>
-              <td class="align-end"><strong>{{template "amount" .Amount}}</strong></td>
-            </tr>
-            {{end}}
-          </tbody>
-        </table>
-      </div>
+      <table>
+        <thead>
+          <tr>
+            <th class="cell-shrink"><input type="checkbox" aria-label="Select all" data-select-all></th>
+            <th>Driver</th><th>Claim</th><th class="align-end">Balance</th><th class="align-end">Amount</th>
+          </tr>
+        </thead>
+        <tbody>
+          {{range .Data.Rows}}
+          <tr>
+            <td>
+              <input type="checkbox" name="claim_id" value="{{.ID}}" data-cents="{{.Amount.Cents}}"
+                aria-label="{{.Amount.FormatCurrency}} for {{template "driver-name" .}}" {{if $.Form.IsSelected "claim_id" .ID.String}}checked{{end}}>
+            </td>
+            {{template "lease-cell" .}}
+            <td>
+              <div class="row">
+                <div><a href="/console/claims/{{.ID}}?state=approved">{{.CategoryName}}</a><span class="caption">{{formatDate .ReceiptDate}}</span></div>
+                {{if .IsAboveBalance}}<span class="chip tone-error">Above balance</span>{{end}}
+                {{if .Duplicates}}<span class="chip tone-primary">Possible duplicate</span>{{end}}
+              </div>
+            </td>
+            <td class="align-end secondary">{{with .Available}}{{template "amount" .}}{{else}}None yet{{end}}</td>
+            <td class="align-end"><strong>{{template "amount" .Amount}}</strong></td>
+          </tr>
+          {{end}}
+        </tbody>
+      </table>
       {{template "pager" .GetPageLinks "/console/reimbursements" .Data.NextCursor}}
     </section>
     <div class="card card-accent action-bar">

@@ -15,12 +15,7 @@
     <section class="card">
       <header><h2>Features</h2><p class="caption">Drivers see “Not offered by your provider” for anything that is off.</p></header>
       <div class="fields">
-        {{range .Data.Features}}
-        <label class="option option-card">
-          <input type="checkbox" name="features" value="{{.Value}}" {{if $.Form.IsSelected "features" .Value}}checked{{end}}>
-          <span><strong>{{.Label}}</strong><span class="caption">{{.Description}}</span></span>
-        </label>
-        {{end}}
+        {{template "option-cards" dict "Form" .Form "Name" "features" "Type" "checkbox" "Options" .Data.Features}}
       </div>
     </section>
     <section class="card">

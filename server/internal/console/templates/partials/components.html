@@ -63,5 +63,11 @@
 </p>
 {{end}}
 
+{{/* lease-selection explains how a list is narrowed. It takes Selection and ClearPath. */}}
+{{define "lease-selection"}}
+{{with .Selection.Lease}}{{template "lease-filter" dict "Lease" . "ClearPath" $.ClearPath}}{{end}}
+{{if .Selection.IsPartial}}{{template "note" dict "Tone" "primary" "Text" "Too many leases match, so some are left out. Type more of the name or reference."}}{{end}}
+{{end}}
+
 {{/* driver-name takes a row that has DriverName and LeaseRef. */}}
 {{define "driver-name"}}{{with .DriverName}}{{.}}{{else}}{{.LeaseRef}}{{end}}{{end}}

@@ -27,6 +27,16 @@
 {{range .Options}}<option value="{{.Value}}" {{if $.Form.IsSelected $.Name .Value}}selected{{end}}>{{.Label}}</option>{{end}}
 {{end}}
 
+{{/* option-cards takes Form, Name, Options and Type, which is "radio" or "checkbox". */}}
+{{define "option-cards"}}
+{{range .Options}}
+<label class="option-card">
+  <input type="{{$.Type}}" name="{{$.Name}}" value="{{.Value}}" {{if $.Form.IsSelected $.Name .Value}}checked{{end}}>
+  <span><strong>{{.Label}}</strong><span class="caption">{{.Description}}</span></span>
+</label>
+{{end}}
+{{end}}
+
 {{define "field-note"}}
 {{with .Form.GetError .Name}}<p class="field-error" id="{{$.Name}}-note" role="alert">{{.}}</p>
 {{else with .Hint}}<p class="caption" id="{{$.Name}}-note">{{.}}</p>{{end}}
@@ -42,6 +52,14 @@
 </label>
 {{end}}
 
+{{/* upload-button takes its label. */}}
+{{define "upload-button"}}
+<div class="row row-end">
+  <span class="caption" role="status" data-busy-note hidden>Uploading…</span>
+  <button class="button button-primary">{{.}}</button>
+</div>
+{{end}}
+
 {{/* search-box takes Form and Label. */}}
 {{define "search-box"}}
 <div class="search">
@@ -50,6 +68,9 @@
     maxlength="100" autocomplete="off" data-shortcut="/">
 </div>
 {{end}}
+
+{{/* lease-search-box takes the view's Query. */}}
+{{define "lease-search-box"}}{{template "search-box" dict "Form" . "Label" "Name, email, rego or reference"}}{{end}}
 
 {{/* filter-select takes Form, Name, Label and Options, and applies the filter on change. */}}
 {{define "filter-select"}}

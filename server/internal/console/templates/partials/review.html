@@ -1,14 +1,8 @@
-{{/* queue-shortcuts holds the links that J and K follow. It takes View, Path and Queue. */}}
-{{define "queue-shortcuts"}}
-{{with .Queue.NextID}}<a hidden data-shortcut="j" href="{{$.View.KeepQuery (printf "%s/%s" $.Path .)}}">Next</a>{{end}}
-{{with .Queue.PreviousID}}<a hidden data-shortcut="k" href="{{$.View.KeepQuery (printf "%s/%s" $.Path .)}}">Previous</a>{{end}}
-{{end}}
-
 {{/* driver-link takes a row that has LeaseID and a lease.Identity. */}}
 {{define "driver-link"}}
 <div>
-  <a class="title" href="/console/leases/{{.LeaseID}}">{{template "driver-name" .}}</a>
-  <span class="caption">{{.Vehicle}} · {{.Rego}}</span>
+  <a class="title clamp" href="/console/leases/{{.LeaseID}}">{{template "driver-name" .}}</a>
+  <span class="caption clamp">{{.Rego}} · {{.Vehicle}}</span>
 </div>
 {{end}}
 
@@ -28,6 +22,9 @@
 </li>
 {{end}}
 
+{{/* decision-reason takes the reason that staff gave, which may be nil. */}}
+{{define "decision-reason"}}{{with .}}<hr><p><span class="caption">Reason</span><span class="user-text">{{.}}</span></p>{{end}}{{end}}
+
 {{/* reason-field takes Form, Label and ButtonID, which names the button that Enter presses. */}}
 {{define "reason-field"}}
 <div class="field">
@@ -35,10 +32,4 @@
     data-enter-button="{{.ButtonID}}" aria-invalid="{{.Form.HasError "reason"}}" aria-describedby="reason-note">{{.Form.Get "reason"}}</textarea>
   {{template "field-note" dict "Form" .Form "Name" "reason"}}
 </div>
-{{end}}
-
-{{/* lease-selection explains how a list is narrowed. It takes Selection and ClearPath. */}}
-{{define "lease-selection"}}
-{{with .Selection.Lease}}{{template "lease-filter" dict "Lease" . "ClearPath" $.ClearPath}}{{end}}
-{{if .Selection.IsPartial}}{{template "note" dict "Tone" "primary" "Text" "Too many leases match, so some are left out. Type more of the name or reference."}}{{end}}
 {{end}}
