@@ -77,7 +77,7 @@ select.input {
 /* A control without a label lines up with the inputs of its labelled neighbours. */
 .toolbar:has(.field) > :where(:not(.field)) { margin-top: 24px; }
 
-.option-grid { display: grid; grid-template-columns: repeat(auto-fit, minmax(210px, 1fr)); gap: 12px; }
+.option-grid { display: grid; grid-template-columns: repeat(4, minmax(0, 1fr)); gap: 12px; }
 /* Only balances and budgets are snapshots. */
 form:not(:has([value='balances']:checked, [value='budgets']:checked)) .snapshot-date { display: none; }
 
@@ -122,6 +122,7 @@ form:not(:has([value='balances']:checked, [value='budgets']:checked)) .snapshot-
 .secret { flex: 1; font-size: 16px; overflow-wrap: anywhere; user-select: all; }
 
 @media (width < 1000px) {
+  .option-grid { grid-template-columns: repeat(2, minmax(0, 1fr)); }
   .toolbar.toolbar-long > .search { flex-basis: 100%; margin-top: 0; }
 }
 
