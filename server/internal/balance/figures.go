@@ -41,9 +41,14 @@ func (f Figures) AvailableAfterPending() *money.Amount {
 
 // Get returns the figures of one lease.
 func (s *Service) Get(ctx context.Context, scope lease.Scope) (Figures, error) {
+	return LoadFigures(s.DB.WithContext(ctx), scope.Lease.ID)
+}
+
+// LoadFigures is Get for a caller that holds db and has checked the owner of leaseID.
+func LoadFigures(db *gorm.DB, leaseID uuid.UUID) (Figures, error) {
 	var figures Figures
-	if err := s.selectFigures(ctx).Where("l.id = ?", scope.Lease.ID).Take(&figures).Error; err != nil {
-		return Figures{}, fmt.Errorf("read balance of lease %s: %w", scope.Lease.ID, err)
+	if err := selectFigures(db).Where("l.id = ?", leaseID).Take(&figures).Error; err != nil {
+		return Figures{}, fmt.Errorf("read balance of lease %s: %w", leaseID, err)
 	}
 	return figures, nil
 }
@@ -51,7 +56,7 @@ func (s *Service) Get(ctx context.Context, scope lease.Scope) (Figures, error) {
 // GetByLease returns the figures of the provider's leases among leaseIDs, in one query.
 func (s *Service) GetByLease(ctx context.Context, providerID uuid.UUID, leaseIDs []uuid.UUID) (map[uuid.UUID]Figures, error) {
 	var rows []Figures
-	if err := s.selectFigures(ctx).Where("l.provider_id = ? AND l.id IN ?", providerID, leaseIDs).Find(&rows).Error; err != nil {
+	if err := selectFigures(s.DB.WithContext(ctx)).Where("l.provider_id = ? AND l.id IN ?", providerID, leaseIDs).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("read balances of %d leases: %w", len(leaseIDs), err)
 	}
 	figuresByLease := make(map[uuid.UUID]Figures, len(rows))
@@ -61,7 +66,7 @@ func (s *Service) GetByLease(ctx context.Context, providerID uuid.UUID, leaseIDs
 	return figuresByLease, nil
 }
 
-func (s *Service) selectFigures(ctx context.Context) *gorm.DB {
-	return s.DB.WithContext(ctx).Table("leases l").Select(figureColumns).
+func selectFigures(db *gorm.DB) *gorm.DB {
+	return db.Table("leases l").Select(figureColumns).
 		Joins("LEFT JOIN balances b ON b.lease_id = l.id").Joins(pendingClaimsJoin, model.PendingClaimStates)
 }

@@ -31,18 +31,18 @@ func (s *Service) GetDetail(ctx context.Context, viewer lease.Viewer, categoryID
 	if err != nil {
 		return Detail{}, err
 	}
-	figures, err := LoadFigures(db, viewer.Provider, getFiguresDate(scope), []model.BudgetCategory{category})
+	figures, err := LoadCategoryFigures(db, scope, category)
 	if err != nil {
 		return Detail{}, err
 	}
 	var dailySums []Point
 	err = db.Model(&model.Transaction{}).Select("date, sum(amount) AS amount").
-		Where("category_id = ? AND date BETWEEN ? AND ?", categoryID, figures[0].Year.Start, viewer.Today).
+		Where("category_id = ? AND date BETWEEN ? AND ?", categoryID, figures.Year.Start, viewer.Today).
 		Group("date").Order("date").Scan(&dailySums).Error
 	if err != nil {
 		return Detail{}, fmt.Errorf("sum transactions of category %s by date: %w", categoryID, err)
 	}
-	return Detail{Figures: figures[0], Points: calculateCumulativeSpend(figures[0], dailySums)}, nil
+	return Detail{Figures: figures, Points: calculateCumulativeSpend(figures, dailySums)}, nil
 }
 
 // calculateCumulativeSpend spreads the part of the spend that no transaction explains evenly over the elapsed days,

@@ -29,6 +29,15 @@ func ListFigures(db *gorm.DB, scope lease.Scope) ([]Figures, error) {
 	return LoadFigures(db, scope.Provider, getFiguresDate(scope), categories)
 }
 
+// LoadCategoryFigures returns what ListFigures does for one category of the lease in scope.
+func LoadCategoryFigures(db *gorm.DB, scope lease.Scope, category model.BudgetCategory) (Figures, error) {
+	figures, err := LoadFigures(db, scope.Provider, getFiguresDate(scope), []model.BudgetCategory{category})
+	if err != nil {
+		return Figures{}, err
+	}
+	return figures[0], nil
+}
+
 // ListCategories returns a lease's categories, the largest budget first.
 func ListCategories(db *gorm.DB, scope lease.Scope) ([]model.BudgetCategory, error) {
 	var categories []model.BudgetCategory

@@ -15,7 +15,7 @@ import (
 	"novalane/server/internal/paging"
 )
 
-// Row is a claim with the name of its category.
+// Row is a claim with the name of its category, which a trigger copies to the claim when it is inserted.
 type Row struct {
 	model.Claim
 	CategoryName string
@@ -52,10 +52,7 @@ func (s *Service) OpenImage(ctx context.Context, driverID, claimID uuid.UUID) (*
 	return s.Media.Open(row.ImageKey)
 }
 
-func selectRows(db *gorm.DB) *gorm.DB {
-	return db.Table("claims c").Select("c.*, category.name AS category_name").
-		Joins("JOIN budget_categories category ON category.id = c.category_id")
-}
+func selectRows(db *gorm.DB) *gorm.DB { return db.Table("claims c").Select("c.*") }
 
 func findForDriver(db *gorm.DB, driverID, claimID uuid.UUID) (Row, error) {
 	var row Row

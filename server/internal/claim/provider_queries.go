@@ -53,6 +53,13 @@ func (s *Service) ListQueue(ctx context.Context, providerID uuid.UUID, filter Fi
 	return listForProvider(s.DB.WithContext(ctx), providerID, filter, page, oldestFirst)
 }
 
+// ListHistory is ListQueue with the newest claim first.
+func (s *Service) ListHistory(ctx context.Context, providerID uuid.UUID, filter Filter, page paging.Request) (paging.Page[ProviderRow], error) {
+	order := oldestFirst
+	order.IsDescending = true
+	return listForProvider(s.DB.WithContext(ctx), providerID, filter, page, order)
+}
+
 // ListUpdated returns a page of the provider's claims, least recently updated first.
 func (s *Service) ListUpdated(ctx context.Context, providerID uuid.UUID, filter Filter, page paging.Request) (paging.Page[ProviderRow], error) {
 	return listForProvider(s.DB.WithContext(ctx), providerID, filter, page, leastRecentlyUpdatedFirst)
@@ -108,7 +115,7 @@ func findForProvider(db *gorm.DB, providerID, claimID uuid.UUID) (ProviderRow, e
 }
 
 func selectProviderRows(db *gorm.DB, providerID uuid.UUID) *gorm.DB {
-	return selectRows(db).Select("c.*, category.name AS category_name, "+lease.IdentityColumns).
+	return selectRows(db).Select("c.*, "+lease.IdentityColumns).
 		Joins(lease.BuildIdentityJoin("c.lease_id")).Where("c.provider_id = ?", providerID)
 }
 

@@ -9,20 +9,19 @@ import (
 	"novalane/server/internal/audit"
 	"novalane/server/internal/balance"
 	"novalane/server/internal/feed/cell"
-	"novalane/server/internal/lease"
 	"novalane/server/internal/model"
 )
 
 // GetBalanceForm returns the available balance that the driver sees. It has no values until the lease has a balance.
 func (s *Service) GetBalanceForm(ctx context.Context, provider model.Provider, leaseID uuid.UUID) (Form, error) {
-	_, form, err := s.loadBalanceForm(ctx, s.DB.WithContext(ctx), provider, leaseID)
+	_, form, err := loadBalanceForm(s.DB.WithContext(ctx), provider, leaseID)
 	return form, err
 }
 
 // SetBalance stores the form's value of available as a snapshot as of now.
 func (s *Service) SetBalance(ctx context.Context, provider model.Provider, actor audit.Actor, leaseID uuid.UUID, form Form) error {
 	return s.runEdit(ctx, provider, actor, model.ImportBalances, form.Values, func(changes *changeSet, r *row) error {
-		owner, current, err := s.loadBalanceForm(ctx, changes.tx, provider, leaseID)
+		owner, current, err := loadBalanceForm(changes.tx, provider, leaseID)
 		if err != nil {
 			return err
 		}
@@ -39,13 +38,12 @@ func (s *Service) SetBalance(ctx context.Context, provider model.Provider, actor
 }
 
 // loadBalanceForm uses the derived balance, so that a claim paid after the form was opened makes it stale.
-func (s *Service) loadBalanceForm(ctx context.Context, db *gorm.DB, provider model.Provider, leaseID uuid.UUID) (model.Lease, Form, error) {
+func loadBalanceForm(db *gorm.DB, provider model.Provider, leaseID uuid.UUID) (model.Lease, Form, error) {
 	owner, err := findLease(db, provider.ID, leaseID)
 	if err != nil {
 		return owner, Form{}, err
 	}
-	balances := balance.Service{DB: db}
-	figures, err := balances.Get(ctx, lease.Scope{Lease: owner, Provider: provider})
+	figures, err := balance.LoadFigures(db, owner.ID)
 	if err != nil || figures.Available == nil {
 		return owner, newForm(Values{}), err
 	}
