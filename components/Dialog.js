@@ -1,4 +1,6 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../styles/theme';
 import Button from './Button';
@@ -20,11 +22,18 @@ export default function Dialog({
   isLoading = false,
   children,
 }) {
+  const insets = useSafeAreaInsets();
+
+  // A keyboard that stayed open would cover the buttons.
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   return (
     <Overlay isVisible={isVisible} onDismiss={onDismiss}>
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-          <View aria-modal style={styles.dialog}>
+          <View accessibilityViewIsModal onAccessibilityEscape={onDismiss} style={styles.dialog}>
             <View style={styles.summary}>
               {icon && (
                 <IconDisc icon={icon} tone={isDestructive ? 'error' : 'primary'} size={64} />
@@ -50,7 +59,7 @@ export default function Dialog({
             <Button label={dismissLabel} variant="secondary" onPress={onDismiss} />
           </View>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </View>
     </Overlay>
   );
 }
