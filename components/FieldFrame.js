@@ -22,7 +22,11 @@ export default function FieldFrame({
   return (
     <View style={style}>
       <Pressable
-        style={[styles.box, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}
+        style={({ pressed }) => [
+          styles.box,
+          (isFocused || pressed) && styles.focused,
+          Boolean(errorMessage) && styles.invalid,
+        ]}
         {...pressableProps}
       >
         <View style={styles.content}>

@@ -6,13 +6,23 @@ import { colors, typography } from '../styles/theme';
 // Large type is capped so that it still fits a line; body text follows the system setting to 200%.
 const LARGE_FONT_SIZE = 24;
 
+/** Returns the `maxFontSizeMultiplier` for `variant`, a key of `typography`. */
+export function getMaxFontScale(variant) {
+  return typography[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2;
+}
+
 /** `variant` is a key of `typography` and `color` a key of `colors`. */
 export default function Text({ variant = 'body', color = 'text', align, style, ...textProps }) {
-  const font = typography[variant];
   return (
     <PaperText
-      maxFontSizeMultiplier={font.fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
-      style={[styles.text, font, { color: colors[color] }, align && { textAlign: align }, style]}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: colors[color] },
+        align && { textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );

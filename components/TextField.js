@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, typography } from '../styles/theme';
 import FieldFrame from './FieldFrame';
-import Text from './Text';
+import Text, { getMaxFontScale } from './Text';
 
 /**
  * A text input bound to react-hook-form by `control`, `name` and `rules`. `variant` is a key of
@@ -58,8 +58,10 @@ export default function TextField({
             setIsFocused(false);
             field.onBlur();
           }}
+          // iOS adds a Done bar to a number pad, which has no return key, only when this is set.
+          enterKeyHint="done"
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={getMaxFontScale(variant)}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
           style={[styles.input, { fontSize, fontWeight, minHeight: lineHeight }]}

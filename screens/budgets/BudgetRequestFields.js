@@ -61,7 +61,6 @@ export default function BudgetRequestFields({ form, budget, lease }) {
         name="note"
         label="Note for your provider (optional)"
         maxLength={MAX_NOTE_LENGTH}
-        returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />
     </>
