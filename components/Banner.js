@@ -4,11 +4,13 @@ import { spacing, tones } from '../styles/theme';
 import Button from './Button';
 import Card from './Card';
 import Icon from './Icon';
+import LiveRegion from './LiveRegion';
 import Text from './Text';
 
 /**
  * An inline notice. `tone` is a key of `tones`. `onPress` makes the whole banner a button;
- * `actionLabel` with `onAction` adds a link beneath the text instead.
+ * `actionLabel` with `onAction` adds a link beneath the text instead. With `isAnnounced`, a screen
+ * reader speaks the text when it appears.
  */
 export default function Banner({
   icon,
@@ -18,22 +20,28 @@ export default function Banner({
   onPress,
   actionLabel,
   onAction,
+  isAnnounced = false,
 }) {
   const { color, faintBackground, border } = tones[tone];
   const toneStyle = tone !== 'neutral' && { backgroundColor: faintBackground, borderColor: border };
+  const text = (
+    <>
+      {Boolean(title) && <Text variant="bodyStrong">{title}</Text>}
+      {Boolean(message) && (
+        <Text variant="label" color={title || tone === 'neutral' ? 'textSecondary' : 'text'}>
+          {message}
+        </Text>
+      )}
+    </>
+  );
   return (
-    <Card
-      aria-live="polite"
-      onPress={onPress}
-      style={[styles.banner, toneStyle, actionLabel && styles.withAction]}
-    >
+    <Card onPress={onPress} style={[styles.banner, toneStyle, actionLabel && styles.withAction]}>
       <Icon name={icon} size={22} color={color} />
       <View style={styles.content}>
-        {Boolean(title) && <Text variant="bodyStrong">{title}</Text>}
-        {Boolean(message) && (
-          <Text variant="label" color={title || tone === 'neutral' ? 'textSecondary' : 'text'}>
-            {message}
-          </Text>
+        {isAnnounced ? (
+          <LiveRegion announcement={[title, message].filter(Boolean).join('. ')}>{text}</LiveRegion>
+        ) : (
+          text
         )}
         {actionLabel && (
           <Button

@@ -1,21 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import useIosAnnouncement from '../hooks/useIosAnnouncement';
 import { spacing } from '../styles/theme';
 import Icon from './Icon';
+import LiveRegion from './LiveRegion';
 import Text from './Text';
 
 /** The message beneath an invalid field, or nothing when `message` is empty. */
 export default function FieldError({ message }) {
-  useIosAnnouncement(message);
   if (!message) return null;
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
+    <LiveRegion role="alert" announcement={message} style={styles.error}>
       <Icon name="alert-circle" size={16} color="error" />
       <Text variant="caption" color="error" style={styles.message}>
         {message}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }
 

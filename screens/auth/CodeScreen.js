@@ -6,7 +6,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import FieldError from '../../components/FieldError';
-import Text from '../../components/Text';
+import Text, { getMaxFontScale } from '../../components/Text';
 import { useSendCodeMutation, useVerifyCodeMutation } from '../../services/auth.service';
 import { getErrorMessage } from '../../services/errorMessages';
 import { colors, radii, spacing, typography } from '../../styles/theme';
@@ -79,8 +79,13 @@ export default function CodeScreen({ navigation, route }) {
           focusColor={colors.primary}
           onTextChange={setCode}
           onFilled={submitCode}
-          textInputProps={{ 'aria-label': '6-digit code', keyboardAppearance: 'dark' }}
-          textProps={{ maxFontSizeMultiplier: 1.4 }}
+          textInputProps={{
+            'aria-label': '6-digit code',
+            keyboardAppearance: 'dark',
+            caretHidden: true,
+            style: styles.input,
+          }}
+          textProps={{ maxFontSizeMultiplier: getMaxFontScale('heading') }}
           theme={{
             containerStyle: styles.digits,
             pinCodeContainerStyle: [styles.digitBox, isWrongCode && styles.invalidDigitBox],
@@ -91,7 +96,12 @@ export default function CodeScreen({ navigation, route }) {
       </View>
       {!isWrongCode && <ErrorBanner error={verifyCode.error ?? sendCode.error} />}
       {sendCode.isSuccess && (
-        <Banner tone="success" icon="mail-outline" message="We've sent you a new code." />
+        <Banner
+          isAnnounced
+          tone="success"
+          icon="mail-outline"
+          message="We've sent you a new code."
+        />
       )}
       <Button
         label="Sign in"
@@ -116,6 +126,8 @@ export default function CodeScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  // The library gives its input an opacity of 0 on Android, and TalkBack skips such a view.
+  input: { opacity: 0.02, color: 'transparent' },
   digits: { gap: spacing.sm },
   digitBox: {
     flex: 1,

@@ -34,7 +34,12 @@ function SendFooter({ mutation, onSend }) {
   return (
     <>
       {!isOnline || mutation.error?.code === 'network' ? (
-        <Banner tone="primary" icon="cloud-offline-outline" message={NEEDS_CONNECTION_MESSAGE} />
+        <Banner
+          isAnnounced
+          tone="primary"
+          icon="cloud-offline-outline"
+          message={NEEDS_CONNECTION_MESSAGE}
+        />
       ) : (
         <ErrorBanner error={mutation.error} />
       )}

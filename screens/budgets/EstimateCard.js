@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Figure from '../../components/Figure';
 import Icon from '../../components/Icon';
+import LiveRegion from '../../components/LiveRegion';
 import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { PAY_PERIOD_NAMES } from '../../constants/payPeriods';
@@ -48,9 +49,8 @@ export default function EstimateCard({ lease, categoryId, newAnnual }) {
 
   return (
     <Card isAccent style={styles.card}>
-      <View
-        accessible
-        aria-live="polite"
+      <LiveRegion
+        announcement={estimate && `${formatSignedMoney(estimate.est_deduction_delta)} per pay`}
         aria-busy={Boolean(isOutdated)}
         style={isOutdated && styles.outdated}
       >
@@ -67,7 +67,7 @@ export default function EstimateCard({ lease, categoryId, newAnnual }) {
         <Text variant="caption" color="textSecondary">
           estimate, before tax effects
         </Text>
-      </View>
+      </LiveRegion>
       {hasFailed && isOnline && (
         <Button
           isCompact

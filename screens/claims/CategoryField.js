@@ -22,7 +22,7 @@ export default function CategoryField({ control, budgets }) {
 
   return (
     <View>
-      <Text aria-hidden variant="caption" color="textSecondary" style={styles.label}>
+      <Text variant="caption" color="textSecondary" style={styles.label}>
         Category
       </Text>
       <PillGroup label="Category" options={options} value={field.value} onChange={field.onChange} />

@@ -7,7 +7,6 @@ import ErrorBanner from '../../components/ErrorBanner';
 import FreshnessBanner from '../../components/FreshnessBanner';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
-import useIosAnnouncement from '../../hooks/useIosAnnouncement';
 import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import { useBudgetsQuery } from '../../services/budgets.service';
 
@@ -34,14 +33,13 @@ function InvalidFieldSummary({ control }) {
 
 /** Sits beside the button, so that it is seen before Submit. With the keyboard up, one line. */
 function DuplicateBanner({ message }) {
-  const title = 'Possible duplicate';
   const isKeyboardVisible = useIsKeyboardVisible();
-  useIosAnnouncement(`${title}. ${message}`);
   return (
     <Banner
+      isAnnounced
       tone="primary"
       icon="copy-outline"
-      title={title}
+      title="Possible duplicate"
       message={isKeyboardVisible ? null : message}
     />
   );

@@ -96,6 +96,7 @@ export default function PhotoField({ control, title, hint, getDraft }) {
       </View>
       {picker.data?.status === 'denied' && (
         <Banner
+          isAnnounced
           tone="primary"
           icon="camera-outline"
           title="Camera access is off"

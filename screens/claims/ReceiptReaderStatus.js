@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import Icon from '../../components/Icon';
+import LiveRegion from '../../components/LiveRegion';
 import Text from '../../components/Text';
-import useIosAnnouncement from '../../hooks/useIosAnnouncement';
 import { getErrorMessage } from '../../services/errorMessages';
 import { spacing } from '../../styles/theme';
 
@@ -31,14 +31,13 @@ function describeOutcome({ isReading, upload, error }) {
 /** One line on `outcome`, the result of useReceiptReader. */
 export default function ReceiptReaderStatus({ outcome }) {
   const { icon, color, message } = describeOutcome(outcome);
-  useIosAnnouncement(message);
   return (
-    <View accessible aria-live="polite" style={styles.status}>
+    <LiveRegion announcement={message} style={styles.status}>
       {icon ? <Icon name={icon} size={18} color={color} /> : <ActivityIndicator size={18} />}
       <Text variant="caption" color="textSecondary" style={styles.message}>
         {message}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getAdapters } from '../../adapters/registry';
+import LiveRegion from '../../components/LiveRegion';
 import Text from '../../components/Text';
 import { colors, radii, spacing } from '../../styles/theme';
 
@@ -10,6 +11,7 @@ export default function StatementPages({ uri, onError }) {
   const { PdfView } = getAdapters();
   const [pageCount, setPageCount] = useState(null);
   const [pageNumber, setPageNumber] = useState(1);
+  const status = pageCount === null ? 'Opening…' : `Page ${pageNumber} of ${pageCount}`;
 
   return (
     <>
@@ -22,9 +24,11 @@ export default function StatementPages({ uri, onError }) {
           style={styles.pdf}
         />
       </View>
-      <Text aria-live="polite" variant="caption" color="textSecondary" align="center">
-        {pageCount === null ? 'Opening…' : `Page ${pageNumber} of ${pageCount}`}
-      </Text>
+      <LiveRegion announcement={status}>
+        <Text variant="caption" color="textSecondary" align="center">
+          {status}
+        </Text>
+      </LiveRegion>
     </>
   );
 }

@@ -85,6 +85,14 @@ test('a wrong code is refused, and the right one still works', async () => {
   expect(await screen.findByText('Lock the app?')).toBeOnTheScreen();
 });
 
+test('the code input is not fully transparent, so TalkBack reaches it', async () => {
+  await renderApp();
+
+  await requestCode('robin@example.com');
+
+  expect(await screen.findByLabelText('6-digit code')).toBeVisible();
+});
+
 test('a new code can be sent after 30 seconds', async () => {
   const email = await createDriverEmail();
   const phone = await renderApp();
