@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import useSwitchLease from '../hooks/useSwitchLease';
 import { useLeasesQuery } from '../services/lease.service';
-import { selectLease, useSelectedLeaseId } from '../stores/lease.store';
+import { useSelectedLeaseId } from '../stores/lease.store';
 import { MIN_TOUCH_SIZE } from '../styles/theme';
 import { formatMonthYear, getToday } from '../utils/dates';
-import Dialog from './Dialog';
-import Icon from './Icon';
-import ListRow from './ListRow';
+import ChoiceDialog from './ChoiceDialog';
 import RegoPlate from './RegoPlate';
 import Touchable from './Touchable';
 
@@ -17,40 +16,23 @@ function describeTerm(lease) {
   return `${lease.months_remaining === 0 ? 'Ended' : 'Ends'} ${formatMonthYear(lease.end_date)}`;
 }
 
-function LeaseOption({ lease, isSelected, onPress }) {
-  return (
-    <ListRow
-      role="radio"
-      aria-checked={isSelected}
-      title={lease.vehicle}
-      subtitle={`${lease.rego} · ${describeTerm(lease)}`}
-      trailing={
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          color={isSelected ? 'primary' : 'textSecondary'}
-        />
-      }
-      onPress={onPress}
-    />
-  );
+function createOption(lease) {
+  return {
+    value: lease.id,
+    title: lease.vehicle,
+    subtitle: `${lease.rego} · ${describeTerm(lease)}`,
+  };
 }
 
 /** The rego of the selected lease as a button that switches lease. With one lease, `fallback`. */
 export default function LeaseSwitcher({ fallback = null }) {
   const leases = useLeasesQuery().data?.items ?? [];
   const selectedLeaseId = useSelectedLeaseId();
+  const switchLease = useSwitchLease();
   const [isOpen, setIsOpen] = useState(false);
   if (leases.length < 2) return fallback;
 
-  const [defaultLease] = leases;
-  const selectedLease = leases.find(({ id }) => id === selectedLeaseId) ?? defaultLease;
-
-  function switchLease(lease) {
-    setIsOpen(false);
-    // The default lease is cached without an ID, so selecting null keeps it available offline.
-    selectLease(lease === defaultLease ? null : lease.id);
-  }
+  const selectedLease = leases.find(({ id }) => id === selectedLeaseId) ?? leases[0];
 
   return (
     <View>
@@ -61,24 +43,16 @@ export default function LeaseSwitcher({ fallback = null }) {
       >
         <RegoPlate rego={selectedLease.rego} icon="chevron-down" />
       </Touchable>
-      <Dialog
+      <ChoiceDialog
         isVisible={isOpen}
         icon="car-sport-outline"
         title="Your leases"
+        options={leases.map(createOption)}
+        value={selectedLease.id}
+        onChange={switchLease}
         dismissLabel="Close"
         onDismiss={() => setIsOpen(false)}
-      >
-        <View role="radiogroup">
-          {leases.map((lease) => (
-            <LeaseOption
-              key={lease.id}
-              lease={lease}
-              isSelected={lease === selectedLease}
-              onPress={() => switchLease(lease)}
-            />
-          ))}
-        </View>
-      </Dialog>
+      />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../styles/theme';
 import RowGroup from './RowGroup';
 import { SkeletonRows } from './Skeleton';
 import Text from './Text';
@@ -53,5 +54,5 @@ export default function LockOptions({ capabilities, isOn, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: 4 },
+  note: { paddingHorizontal: spacing.xs },
 });

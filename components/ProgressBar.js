@@ -2,17 +2,14 @@ import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { colors } from '../styles/theme';
+import { clampValue } from '../utils/numbers';
 
 const HEIGHT = 14;
 const BAR = { y: 3, height: 8, rx: 4 };
 
-function clampPercent(percent) {
-  return Math.min(100, Math.max(0, percent));
-}
-
 /** `percent` and `markerPercent` run from 0 to 100; `color` is a key of `colors`. */
 export default function ProgressBar({ label, percent, markerPercent, color = 'primary' }) {
-  const filledPercent = clampPercent(percent);
+  const filledPercent = clampValue(percent, 0, 100);
   return (
     <View
       accessible
@@ -27,7 +24,7 @@ export default function ProgressBar({ label, percent, markerPercent, color = 'pr
         <Rect {...BAR} width={`${filledPercent}%`} fill={colors[color]} />
         {markerPercent !== undefined && (
           <Rect
-            x={`${Math.min(clampPercent(markerPercent), 99)}%`}
+            x={`${clampValue(markerPercent, 0, 99)}%`}
             width={2}
             height={HEIGHT}
             rx={1}

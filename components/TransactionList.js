@@ -8,8 +8,8 @@ import Banner from './Banner';
 import CardList from './CardList';
 import ListRow from './ListRow';
 import RetryBanner from './RetryBanner';
+import SectionHeading from './SectionHeading';
 import { SkeletonRows } from './Skeleton';
-import Text from './Text';
 
 const SOURCES = {
   card: { icon: 'card-outline', name: 'Card payment' },
@@ -56,9 +56,7 @@ export default function TransactionList({ query, header, hasCategory = false, on
       header={
         <>
           {header}
-          <Text role="heading" variant="subheading">
-            Transactions
-          </Text>
+          <SectionHeading>Transactions</SectionHeading>
         </>
       }
       sections={[{ key: 'transactions', data: query.data?.items ?? [] }]}

@@ -1,5 +1,9 @@
 export const MINUS_SIGN = '−';
 
+export function clampValue(value, min, max) {
+  return Math.min(max, Math.max(min, value));
+}
+
 /** Inserts a comma between each group of three in `digits`. */
 export function groupThousands(digits) {
   return digits.replace(/\B(?=(\d{3})+$)/g, ',');

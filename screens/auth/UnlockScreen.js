@@ -9,7 +9,7 @@ import { unlockApp } from '../../stores/lock.store';
 import AuthLayout from './AuthLayout';
 
 /** Android back would otherwise pop the screens that are hidden behind the lock. */
-function leaveApp() {
+function exitApp() {
   BackHandler.exitApp();
   return true;
 }
@@ -21,7 +21,7 @@ export default function UnlockScreen() {
   useEffect(() => {
     Keyboard.dismiss();
     requestUnlock();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', leaveApp);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
     return () => subscription.remove();
   }, [requestUnlock]);
 

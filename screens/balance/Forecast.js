@@ -30,7 +30,7 @@ function ForecastCard({ forecast }) {
         </Text>
         <Chip label="Estimate" />
       </SplitRow>
-      <View accessible style={styles.verdict}>
+      <View accessible style={styles.summary}>
         <Text variant="figure">{title}</Text>
         <Text variant="label" color="textSecondary">
           {message}
@@ -99,5 +99,5 @@ export default function Forecast({ query }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  verdict: { gap: spacing.xs },
+  summary: { gap: spacing.xs },
 });

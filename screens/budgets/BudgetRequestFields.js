@@ -53,7 +53,7 @@ export default function BudgetRequestFields({ form, budget, lease }) {
       <EstimateCard
         lease={lease}
         categoryId={budget.id}
-        newAnnual={validateAmount(amountText) === true ? parseAmount(amountText) : null}
+        newAnnual={validateAmount(amountText) ? null : parseAmount(amountText)}
       />
       <TextField
         multiline

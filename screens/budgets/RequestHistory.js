@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import RetryBanner from '../../components/RetryBanner';
 import RowGroup from '../../components/RowGroup';
+import SectionHeading from '../../components/SectionHeading';
 import { SkeletonRows } from '../../components/Skeleton';
 import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
@@ -46,9 +47,7 @@ export default function RequestHistory({ query, title, providerName }) {
 
   return (
     <>
-      <Text role="heading" variant="subheading" style={styles.title}>
-        {title}
-      </Text>
+      <SectionHeading>{title}</SectionHeading>
       <RowGroup>
         {query.data.items.map((request) => (
           <RequestRow key={request.id} request={request} providerName={providerName} />
@@ -67,6 +66,5 @@ export default function RequestHistory({ query, title, providerName }) {
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: spacing.xs },
   row: { gap: 2, paddingVertical: spacing.md },
 });

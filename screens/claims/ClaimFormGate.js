@@ -14,7 +14,7 @@ const SKELETON = (
   </>
 );
 
-function findObstacle(lease, budgets) {
+function findUnavailableReason(lease, budgets) {
   if (lease?.is_closed) {
     return { title: 'This lease has ended', message: 'Contact your provider about a final claim.' };
   }
@@ -26,29 +26,34 @@ function findObstacle(lease, budgets) {
 
 /**
  * Calls `children({lease, budgets})` for a claim form once those and `requiredQuery` have data,
- * from the cache if offline. Until then, or with an `obstacle` ({title, message}), it says why not.
+ * from the cache if offline. An `unavailableReason` (EmptyState props) is shown instead of the form.
  */
-export default function ClaimFormGate({ title, requiredQuery, obstacle: formObstacle, children }) {
+export default function ClaimFormGate({
+  title,
+  requiredQuery,
+  unavailableReason: formReason,
+  children,
+}) {
   const leaseQuery = useLeaseQuery();
   const budgetsQuery = useBudgetsQuery();
   const isOffered = useIsFeatureOffered('claims');
   const lease = leaseQuery.data;
   const budgets = budgetsQuery.data?.items;
 
-  const obstacle = findObstacle(lease, budgets) ?? formObstacle;
+  const unavailableReason = findUnavailableReason(lease, budgets) ?? formReason;
   const pendingQuery = [leaseQuery, budgetsQuery, requiredQuery].find(
     (query) => query && query.data === undefined,
   );
-  if (isOffered && !obstacle && !pendingQuery) return children({ lease, budgets });
+  if (isOffered && !unavailableReason && !pendingQuery) return children({ lease, budgets });
 
   return (
     <Screen title={title}>
       <QueryState
-        query={obstacle ? leaseQuery : (pendingQuery ?? leaseQuery)}
+        query={unavailableReason ? leaseQuery : (pendingQuery ?? leaseQuery)}
         isOffered={isOffered}
         skeleton={SKELETON}
       >
-        {() => <EmptyState icon="receipt-outline" tone="neutral" {...obstacle} />}
+        {() => <EmptyState icon="receipt-outline" tone="neutral" {...unavailableReason} />}
       </QueryState>
     </Screen>
   );

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
-import Chip from '../../components/Chip';
 import ListRow from '../../components/ListRow';
-import QueueChip from '../../components/QueueChip';
 import QueueRefusal from '../../components/QueueRefusal';
 import { getCategoryIcon } from '../../constants/categoryIcons';
 import useIsNarrow from '../../hooks/useIsNarrow';
 import { formatShortDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { formatKilometres } from '../../utils/numbers';
+import ClaimChip from './ClaimChip';
 import { openFormForQueueItem } from './claimForms';
-import { CLAIM_STATES } from './claimStates';
 
 const ICON_MIN_WIDTH = 350;
 
@@ -30,9 +28,7 @@ export default function ClaimRow({ claim }) {
         title={isHomeCharging ? 'Home charging' : claim.category_name}
         subtitle={isHomeCharging ? `${date} · ${formatKilometres(claim.distance_km)}` : date}
         value={claim.amount && formatMoney(claim.amount)}
-        trailing={
-          queueItem ? <QueueChip item={queueItem} /> : <Chip {...CLAIM_STATES[claim.state]} />
-        }
+        trailing={<ClaimChip claim={claim} />}
         onPress={() => navigation.navigate('ClaimDetail', { claimId: claim.id })}
       />
       {queueItem?.refusalCode && (

@@ -1,17 +1,15 @@
 import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card';
-import Chip from '../../components/Chip';
 import Divider from '../../components/Divider';
 import Figure from '../../components/Figure';
-import QueueChip from '../../components/QueueChip';
 import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { spacing } from '../../styles/theme';
 import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { formatInteger, formatKilometres } from '../../utils/numbers';
-import { CLAIM_STATES } from './claimStates';
+import ClaimChip from './ClaimChip';
 
 /** The amount, state and fields of `claim`. A home charging claim queued offline has no amount. */
 export default function ClaimSummary({ claim }) {
@@ -22,11 +20,7 @@ export default function ClaimSummary({ claim }) {
         <Text variant="headline">
           {claim.amount ? formatMoney(claim.amount) : formatKilometres(claim.distance_km)}
         </Text>
-        {claim.queueItem ? (
-          <QueueChip item={claim.queueItem} />
-        ) : (
-          <Chip {...CLAIM_STATES[claim.state]} />
-        )}
+        <ClaimChip claim={claim} />
       </SplitRow>
       <Divider />
       <SplitRow style={styles.fields}>

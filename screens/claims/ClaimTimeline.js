@@ -51,7 +51,7 @@ export default function ClaimTimeline({ claim, providerName = 'your provider' })
         const isLast = index === steps.length - 1;
         return (
           <View key={title} accessible style={styles.step}>
-            <View style={styles.rail}>
+            <View style={styles.markerColumn}>
               <Icon size={24} {...(marker ?? UPCOMING_MARKER)} />
               {!isLast && <View style={styles.line} />}
             </View>
@@ -72,7 +72,7 @@ export default function ClaimTimeline({ claim, providerName = 'your provider' })
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: spacing.md },
-  rail: { alignItems: 'center' },
+  markerColumn: { alignItems: 'center' },
   line: { flex: 1, width: 2, backgroundColor: colors.borderStrong },
   labels: { flex: 1, paddingTop: 2 },
   spaced: { paddingBottom: spacing.lg },

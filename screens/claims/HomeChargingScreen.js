@@ -111,7 +111,7 @@ export default function HomeChargingScreen({ navigation }) {
   const homeChargingQuery = useHomeChargingQuery();
   const homeCharging = homeChargingQuery.data;
 
-  function findObstacle() {
+  function findUnavailableReason() {
     if (!homeCharging) return null;
     if (!homeCharging.is_available) {
       const message = getErrorMessage({ code: 'home_charging_unavailable' });
@@ -128,7 +128,11 @@ export default function HomeChargingScreen({ navigation }) {
   }
 
   return (
-    <ClaimFormGate title={TITLE} requiredQuery={homeChargingQuery} obstacle={findObstacle()}>
+    <ClaimFormGate
+      title={TITLE}
+      requiredQuery={homeChargingQuery}
+      unavailableReason={findUnavailableReason()}
+    >
       {({ lease, budgets }) => (
         <HomeChargingForm
           key={lease.id}

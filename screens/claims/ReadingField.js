@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 
-import Dialog from '../../components/Dialog';
+import ChoiceDialog from '../../components/ChoiceDialog';
 import FieldFrame from '../../components/FieldFrame';
-import Icon from '../../components/Icon';
-import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import { formatDate } from '../../utils/dates';
 import { formatKilometres } from '../../utils/numbers';
@@ -15,16 +12,15 @@ function describeReading(reading) {
   return `${formatKilometres(reading.reading_km)} · ${formatDate(reading.date)}`;
 }
 
+function createOption({ id, reading_km: readingKm, date }) {
+  return { value: id, title: formatKilometres(readingKm), subtitle: formatDate(date) };
+}
+
 /** A react-hook-form field whose value is the ID of one of `readings`. */
 export default function ReadingField({ control, name, rules, label, readings }) {
   const { field, fieldState } = useController({ control, name, rules });
   const [isOpen, setIsOpen] = useState(false);
   const selectedReading = readings.find(({ id }) => id === field.value);
-
-  function selectReading(reading) {
-    setIsOpen(false);
-    field.onChange(reading.id);
-  }
 
   return (
     <>
@@ -42,30 +38,14 @@ export default function ReadingField({ control, name, rules, label, readings }) 
           {describeReading(selectedReading)}
         </Text>
       </FieldFrame>
-      <Dialog isVisible={isOpen} title={label} onDismiss={() => setIsOpen(false)}>
-        <View role="radiogroup">
-          {readings.map((reading) => {
-            const isSelected = reading === selectedReading;
-            return (
-              <ListRow
-                key={reading.id}
-                role="radio"
-                aria-checked={isSelected}
-                title={formatKilometres(reading.reading_km)}
-                subtitle={formatDate(reading.date)}
-                trailing={
-                  <Icon
-                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                    size={24}
-                    color={isSelected ? 'primary' : 'textSecondary'}
-                  />
-                }
-                onPress={() => selectReading(reading)}
-              />
-            );
-          })}
-        </View>
-      </Dialog>
+      <ChoiceDialog
+        isVisible={isOpen}
+        title={label}
+        options={readings.map(createOption)}
+        value={field.value}
+        onChange={field.onChange}
+        onDismiss={() => setIsOpen(false)}
+      />
     </>
   );
 }

@@ -8,6 +8,7 @@ import ListRow from '../../components/ListRow';
 import QueryState from '../../components/QueryState';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
+import SectionHeading from '../../components/SectionHeading';
 import { SkeletonCard, SkeletonRows } from '../../components/Skeleton';
 import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
@@ -88,14 +89,6 @@ function SetAsideCard({ endOfTerm }) {
   );
 }
 
-function Heading({ children }) {
-  return (
-    <Text role="heading" variant="subheading" style={styles.heading}>
-      {children}
-    </Text>
-  );
-}
-
 function EndOfLeaseSkeleton() {
   return (
     <>
@@ -118,7 +111,7 @@ export default function EndOfLeaseScreen() {
             <ResidualCard endOfTerm={endOfTerm} />
             {endOfTerm.set_aside_per_pay !== null && <SetAsideCard endOfTerm={endOfTerm} />}
 
-            <Heading>Your usual choices</Heading>
+            <SectionHeading>Your usual choices</SectionHeading>
             <RowGroup>
               {CHOICES.map((choice) => (
                 <ListRow accessible key={choice.title} {...choice} />
@@ -127,7 +120,7 @@ export default function EndOfLeaseScreen() {
 
             {provider && (
               <>
-                <Heading>{`Talk to ${provider.name}`}</Heading>
+                <SectionHeading>{`Talk to ${provider.name}`}</SectionHeading>
                 <Text variant="label" color="textSecondary">
                   Ask for a payout figure and the choices they offer before you decide.
                 </Text>
@@ -144,5 +137,4 @@ export default function EndOfLeaseScreen() {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   setAside: { gap: spacing.xs },
-  heading: { marginTop: spacing.xs },
 });

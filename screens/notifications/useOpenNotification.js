@@ -1,8 +1,8 @@
 import { StackActions } from '@react-navigation/native';
 
-import { useLeaseQuery, useLeasesQuery } from '../../services/lease.service';
+import useSwitchLease from '../../hooks/useSwitchLease';
+import { useLeaseQuery } from '../../services/lease.service';
 import { useMarkReadMutation } from '../../services/notification.service';
-import { selectLease } from '../../stores/lease.store';
 
 function navigateToTarget(navigation, targetType, targetId) {
   const openTab = (screen) => navigation.navigate('Tabs', { screen }, { pop: true });
@@ -25,15 +25,12 @@ function navigateToTarget(navigation, targetType, targetId) {
 /** Returns the function that marks a notification read, switches to its lease and opens its target. */
 export default function useOpenNotification(navigation) {
   const currentLeaseId = useLeaseQuery().data?.id;
-  const defaultLeaseId = useLeasesQuery().data?.items[0]?.id;
+  const switchLease = useSwitchLease();
   const markRead = useMarkReadMutation();
 
   return function openNotification({ id, lease_id: leaseId, target_type, target_id }) {
     if (id) markRead.mutate({ ids: [id] });
-    if (leaseId && leaseId !== currentLeaseId) {
-      // The default lease is cached without an ID.
-      selectLease(leaseId === defaultLeaseId ? null : leaseId);
-    }
+    if (leaseId && leaseId !== currentLeaseId) switchLease(leaseId);
     navigateToTarget(navigation, target_type, target_id);
   };
 }
