@@ -3,19 +3,17 @@ import { StyleSheet } from 'react-native';
 import { getAdapters } from '../../adapters/registry';
 import FreshnessBanner from '../../components/FreshnessBanner';
 import ListRow from '../../components/ListRow';
-import LockOptions from '../../components/LockOptions';
 import RetryBanner from '../../components/RetryBanner';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useLeaseQuery } from '../../services/lease.service';
-import { changeLock, useLockCapabilities } from '../../services/lock.service';
 import { usePushPermission } from '../../services/push.service';
-import { useLockStore } from '../../stores/lock.store';
 import { spacing } from '../../styles/theme';
 import ExportRow from '../balance/ExportRow';
 import ProviderContact from '../lease/ProviderContact';
+import LockSetting from './LockSetting';
 import SignOutRow from './SignOutRow';
 
 function SectionTitle({ children }) {
@@ -40,8 +38,6 @@ function AccountCard({ leaseQuery }) {
 export default function SettingsScreen({ navigation }) {
   const leaseQuery = useLeaseQuery();
   const lease = leaseQuery.data;
-  const lockCapabilities = useLockCapabilities();
-  const isLockOn = useLockStore((state) => state.setting === 'on');
   const pushPermission = usePushPermission();
   const isPushOff = pushPermission !== undefined && pushPermission !== 'granted';
 
@@ -60,7 +56,7 @@ export default function SettingsScreen({ navigation }) {
       </RowGroup>
 
       <SectionTitle>App lock</SectionTitle>
-      <LockOptions capabilities={lockCapabilities} isOn={isLockOn} onChange={changeLock} />
+      <LockSetting />
 
       {lease && (
         <>

@@ -219,6 +219,25 @@ describe('the setting', () => {
     expect(await screen.findAllByRole('switch', { disabled: true })).toHaveLength(2);
   });
 
+  test('a setting that Lock setup cannot save is reported', async () => {
+    const phone = await renderLockSetup(await backend.createDriver());
+    jest.spyOn(phone.secureStore, 'setItem').mockRejectedValue(new Error('keystore unavailable'));
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+  });
+
+  test('a setting that Settings cannot save is reported', async () => {
+    const phone = await renderApp({ driver: await backend.createDriver() });
+    await openTab('Settings');
+    jest.spyOn(phone.secureStore, 'setItem').mockRejectedValue(new Error('keystore unavailable'));
+
+    fireEvent.press(await screen.findByRole('switch', { name: 'Face ID' }));
+
+    expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+  });
+
   test.each([
     ['success', false],
     ['refused', true],
