@@ -24,12 +24,15 @@ function ReadingActions({ reading, onEdit }) {
     setIsConfirming(true);
   }
 
-  // The row unmounts with the deletion, and the callbacks of `mutate` would go with it.
+  function confirmDeletion() {
+    setIsConfirming(false);
+    showSuccessToast('Reading deleted');
+  }
+
+  // The row unmounts with the deletion, and the callbacks of `mutate` would go with it. The dialog
+  // shows a failure.
   function deleteReading() {
-    deletion.mutateAsync().then(
-      () => showSuccessToast('Reading deleted'),
-      () => {},
-    );
+    deletion.mutateAsync().then(confirmDeletion, () => {});
   }
 
   const iconProps = { size: 22, color: 'textSecondary' };

@@ -252,6 +252,17 @@ test('only the latest reading can be deleted, after a question', async () => {
   expect(await listServerKilometres(driver)).toEqual([20000]);
 });
 
+test('the question closes after a deletion even when the list cannot be refreshed', async () => {
+  const { phone } = await launchOnKilometres({ readings: [[TODAY, 21000]] });
+  phone.network.failRequests(/^\/readings$/);
+
+  await pressButton('Delete reading');
+  await pressButton('Yes, delete');
+  await screen.findByText('Reading deleted');
+
+  expect(screen.queryByText('Delete this reading?')).toBeNull();
+});
+
 test('a provider without kilometres shows "Not offered by your provider."', async () => {
   await launchOnKilometres({ features: ['claims'] });
 
