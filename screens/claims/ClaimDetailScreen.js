@@ -1,9 +1,10 @@
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import QueryState from '../../components/QueryState';
+import RetryBanner from '../../components/RetryBanner';
 import Screen from '../../components/Screen';
 import { SkeletonCard } from '../../components/Skeleton';
-import { useClaimPhotoQuery, useClaimQuery } from '../../services/claims.service';
+import { useClaimPhotoQuery, useClaimQuery, useClaimsQuery } from '../../services/claims.service';
 import { getErrorMessage } from '../../services/errorMessages';
 import { useIsFeatureOffered, useLeaseQuery } from '../../services/lease.service';
 import { useQueuedClaims, useQueuedPhotoQuery } from '../../services/queue.service';
@@ -48,13 +49,24 @@ function QueuedClaim({ item, navigation }) {
   );
 }
 
+/** When the detail cannot be fetched, the cached list supplies the claim, without its `events`. */
+function useSentClaim(claimId) {
+  const detailQuery = useClaimQuery(claimId);
+  const listQuery = useClaimsQuery();
+  const listedClaim = listQuery.data?.items.find(({ id }) => id === claimId);
+  if (detailQuery.isLoadingError && detailQuery.error.isTransient && listedClaim) {
+    return { detailQuery, sourceQuery: listQuery, claim: listedClaim };
+  }
+  return { detailQuery, sourceQuery: detailQuery, claim: detailQuery.data };
+}
+
 function SentClaim({ claimId, navigation }) {
-  const claimQuery = useClaimQuery(claimId);
+  const { claim, detailQuery, sourceQuery } = useSentClaim(claimId);
   const photoQuery = useClaimPhotoQuery(claimId);
   const lease = useLeaseQuery().data;
   const isOffered = useIsFeatureOffered('claims');
 
-  function renderAction(claim) {
+  function renderAction() {
     if (!claim || !isOffered || lease?.is_closed) return null;
     if (claim.state === 'submitted') return <WithdrawButton claim={claim} />;
     if (claim.state !== 'rejected' && claim.state !== 'withdrawn') return null;
@@ -67,9 +79,9 @@ function SentClaim({ claimId, navigation }) {
   }
 
   return (
-    <Screen title={TITLE} footer={renderAction(claimQuery.data)} onRefresh={claimQuery.refetch}>
-      <QueryState query={claimQuery} isOffered={isOffered} skeleton={SKELETON}>
-        {(claim) => (
+    <Screen title={TITLE} footer={renderAction()} onRefresh={detailQuery.refetch}>
+      <QueryState query={sourceQuery} isOffered={isOffered} skeleton={SKELETON}>
+        {() => (
           <>
             <ClaimSummary claim={claim} />
             {Boolean(claim.reason) && (
@@ -80,7 +92,11 @@ function SentClaim({ claimId, navigation }) {
                 message={claim.reason}
               />
             )}
-            <ClaimTimeline claim={claim} providerName={lease?.provider.name} />
+            {claim.events ? (
+              <ClaimTimeline claim={claim} providerName={lease?.provider.name} />
+            ) : (
+              <RetryBanner query={detailQuery} subject="this claim's history" />
+            )}
             <ClaimPhoto query={photoQuery} kind={claim.kind} />
           </>
         )}

@@ -175,6 +175,18 @@ describe('the detail', () => {
     ]);
   });
 
+  test('shows a claim from the cached list without a connection', async () => {
+    const driver = await backend.createDriver();
+    await decideClaim(driver, await createClaim(driver), 'rejected', 'The total includes snacks.');
+    const { phone } = await launchOnClaims({ driver });
+    await setOnline(phone, false);
+
+    await pressButton('$82.40');
+
+    expect(await screen.findByText('The total includes snacks.')).toBeOnTheScreen();
+    expect(screen.getByText("We couldn't load this claim's history")).toBeOnTheScreen();
+  });
+
   test('shows a photo that was opened before without a connection', async () => {
     const { phone, claim } = await launchOnClaim();
     await pressButton('Back');
