@@ -50,5 +50,5 @@ export default function QueueRefusal({ item, noun, onEdit }) {
 const styles = StyleSheet.create({
   refusal: { gap: spacing.md, paddingBottom: spacing.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: 110 },
+  action: { flexGrow: 1, minWidth: '45%' },
 });

@@ -12,7 +12,14 @@ export default function ScreenHeader({ title, action, isTab }) {
   if (isTab) {
     return (
       <View style={[styles.header, styles.tabHeader]}>
-        <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          adjustsFontSizeToFit
+          minimumFontScale={0.6}
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
         </Text>
         {action}

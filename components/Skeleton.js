@@ -4,17 +4,20 @@ import { colors, radii, spacing } from '../styles/theme';
 import Card from './Card';
 import RowGroup from './RowGroup';
 
+const MIN_HEIGHT_WITH_BODY = 170;
+
 /** A grey block in place of a line of text or a picture. */
 export function SkeletonBlock({ width = '100%', height = 14, radius = 6 }) {
   return <View style={[styles.block, { width, height, borderRadius: radius }]} />;
 }
 
-/** A card of the given `height` with the outline of a caption and a figure. */
+/** A card of the given `height` with the outline of a caption, a figure and, if tall, a body. */
 export function SkeletonCard({ height = 120, isAccent = false }) {
   return (
     <Card isAccent={isAccent} style={[styles.lines, { height }]}>
       <SkeletonBlock width="35%" height={12} />
       <SkeletonBlock width="60%" height={28} />
+      {height >= MIN_HEIGHT_WITH_BODY && <View style={[styles.block, styles.body]} />}
     </Card>
   );
 }
@@ -39,6 +42,7 @@ export function SkeletonRows({ rowCount = 4, isAccent = false }) {
 
 const styles = StyleSheet.create({
   block: { backgroundColor: colors.divider },
+  body: { flex: 1, marginTop: spacing.sm, borderRadius: radii.control },
   lines: { gap: spacing.sm },
   row: { height: 66, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rowLabels: { flex: 1 },

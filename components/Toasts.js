@@ -8,6 +8,9 @@ import Card from './Card';
 import Icon from './Icon';
 import Text from './Text';
 
+// Clears the tab bar, and the pinned button of a stack screen.
+const BOTTOM_OFFSET = 84;
+
 function ToastCard({ icon, color, message }) {
   return (
     <Card style={styles.toast}>
@@ -42,7 +45,9 @@ export function showErrorToast(message) {
 /** Draws the toasts. Rendered once, above the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
 }
 
 const styles = StyleSheet.create({
