@@ -10,7 +10,7 @@ import { launchChromium } from '../backend/chromium.js';
 import { createBackendClient } from '../backend/client.js';
 import { buildDevServer, ROOT_DIRECTORY, startTemporaryServer } from '../backend/process.js';
 import { exportPreview, servePreview } from './preview.mjs';
-import { createStage } from './stage.mjs';
+import { createSceneContext } from './sceneContext.mjs';
 import { SEED_TIME_ZONE } from './timeZone.mjs';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
@@ -25,8 +25,8 @@ async function loadScenes(filters) {
   const scenes = [];
   for (const fileName of await readdir(SCENE_DIRECTORY)) {
     const sceneModule = await import(new URL(fileName, SCENE_DIRECTORY));
-    for (const [sceneName, play] of Object.entries(sceneModule.scenes)) {
-      scenes.push({ name: `${path.parse(fileName).name}-${sceneName}`, play });
+    for (const [sceneName, runScene] of Object.entries(sceneModule.scenes)) {
+      scenes.push({ name: `${path.parse(fileName).name}-${sceneName}`, runScene });
     }
   }
   return scenes.filter(
@@ -34,8 +34,8 @@ async function loadScenes(filters) {
   );
 }
 
-/** Plays one scene, then resizes the page for each phone. Returns whether the scene succeeded. */
-async function captureScene({ name, play }, { browser, phones, ...stageOptions }) {
+/** Runs one scene, then resizes the page for each phone. Returns whether the scene succeeded. */
+async function captureScene({ name, runScene }, { browser, phones, ...contextOptions }) {
   const page = await browser.newPage({ deviceScaleFactor: 2, timezoneId: SEED_TIME_ZONE });
   const devTools = await page.context().newCDPSession(page);
   const errors = [];
@@ -47,7 +47,9 @@ async function captureScene({ name, play }, { browser, phones, ...stageOptions }
   }
 
   await emulatePhone(LARGE_PHONE);
-  await play(createStage({ page, ...stageOptions })).catch((error) => errors.push(error));
+  await runScene(createSceneContext({ page, ...contextOptions })).catch((error) =>
+    errors.push(error),
+  );
   for (const phone of phones) {
     await emulatePhone(phone);
     await page.waitForTimeout(ANIMATION_DURATION_MS);

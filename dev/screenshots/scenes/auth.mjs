@@ -1,4 +1,4 @@
-const SEEDED_EMAIL = 'sam@example.com';
+import { SEEDED_EMAIL } from '../drivers.mjs';
 
 async function requestCode({ openApp, typeText, pressButton, waitForText }, email) {
   await openApp();
@@ -27,21 +27,24 @@ export const scenes = {
     await waitForText("We couldn't reach");
   },
 
-  async code(stage) {
-    await requestCode(stage, 'robin@example.com');
-    await stage.typeText('6-digit code', '482');
+  async code(context) {
+    await requestCode(context, 'robin@example.com');
+    await context.typeText('6-digit code', '482');
   },
 
-  async 'code-wrong'(stage) {
-    await requestCode(stage, 'robin@example.com');
-    await stage.typeText('6-digit code', '000000');
-    await stage.waitForText("That code isn't right");
+  async 'code-wrong'(context) {
+    await requestCode(context, 'robin@example.com');
+    await context.typeText('6-digit code', '000000');
+    await context.waitForText("That code isn't right");
   },
 
-  async 'no-lease'(stage) {
-    await requestCode(stage, 'robin@example.com');
-    await stage.typeText('6-digit code', await stage.backend.getLatestCode('robin@example.com'));
-    await stage.waitForText('No lease found');
+  async 'no-lease'(context) {
+    await requestCode(context, 'robin@example.com');
+    await context.typeText(
+      '6-digit code',
+      await context.backend.getLatestCode('robin@example.com'),
+    );
+    await context.waitForText('No lease found');
   },
 
   async 'link-email'({ page, openApp, pressButton, waitForText }) {

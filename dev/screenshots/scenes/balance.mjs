@@ -4,13 +4,13 @@ import {
   openAsNewDriver,
   SEEDED_EMAIL,
   TYPICAL_DRIVER,
-} from '../figureDrivers.mjs';
+} from '../drivers.mjs';
 
 function createScene(driverOptions, expectedText, appOptions) {
-  return async function playScene(stage) {
-    await openAsNewDriver(stage, driverOptions, appOptions);
-    await stage.pressButton(/^Available balance/);
-    await stage.waitForText(expectedText);
+  return async function runScene(context) {
+    await openAsNewDriver(context, driverOptions, appOptions);
+    await context.pressButton(/^Available balance/);
+    await context.waitForText(expectedText);
   };
 }
 

@@ -5,36 +5,36 @@ import {
   openAsNewDriver,
   SEEDED_EMAIL,
   TYPICAL_DRIVER,
-} from '../figureDrivers.mjs';
+} from '../drivers.mjs';
 import { getRelativeDate } from '../../backend/rows.js';
 
 const CLOSED_DRIVER = { ...TYPICAL_DRIVER, lease: { closed_on: getRelativeDate(-3) } };
 
-async function openBudgets(stage, driverOptions, appOptions) {
-  const driver = await openAsNewDriver(stage, driverOptions, appOptions);
-  await stage.openTab('Budgets');
+async function openBudgets(context, driverOptions, appOptions) {
+  const driver = await openAsNewDriver(context, driverOptions, appOptions);
+  await context.openTab('Budgets');
   return driver;
 }
 
-async function openCategory(stage, name, driverOptions, appOptions) {
-  const driver = await openBudgets(stage, driverOptions, appOptions);
-  await stage.pressButton(new RegExp(`^${name}\\. `));
-  await stage.waitForText('Transactions');
+async function openCategory(context, name, driverOptions, appOptions) {
+  const driver = await openBudgets(context, driverOptions, appOptions);
+  await context.pressButton(new RegExp(`^${name}\\. `));
+  await context.waitForText('Transactions');
   return driver;
 }
 
-async function openRequestForm(stage, name = 'Fuel', driverOptions = TYPICAL_DRIVER) {
-  const driver = await openCategory(stage, name, driverOptions);
-  await stage.pressButton('Request change');
-  await stage.waitForText('Effect on your pay');
+async function openRequestForm(context, name = 'Fuel', driverOptions = TYPICAL_DRIVER) {
+  const driver = await openCategory(context, name, driverOptions);
+  await context.pressButton('Request change');
+  await context.waitForText('Effect on your pay');
   return driver;
 }
 
-async function sendRequest(stage, amount) {
-  await stage.typeText('New yearly budget', amount);
-  await stage.typeText('Note for your provider', 'Longer commute from February');
-  await stage.pressButton('Send request');
-  await stage.waitForText('Your request is with');
+async function sendRequest(context, amount) {
+  await context.typeText('New yearly budget', amount);
+  await context.typeText('Note for your provider', 'Longer commute from February');
+  await context.pressButton('Send request');
+  await context.waitForText('Your request is with');
 }
 
 async function decideRequest(driver, decision) {
@@ -45,8 +45,8 @@ async function decideRequest(driver, decision) {
 }
 
 export const scenes = {
-  closed: (stage) => openBudgets(stage, CLOSED_DRIVER),
-  'closed-category': (stage) => openCategory(stage, 'Fuel', CLOSED_DRIVER),
+  closed: (context) => openBudgets(context, CLOSED_DRIVER),
+  'closed-category': (context) => openCategory(context, 'Fuel', CLOSED_DRIVER),
   async seeded({ openApp, openTab, waitForText }) {
     await openApp({ email: SEEDED_EMAIL });
     await openTab('Budgets');
@@ -60,63 +60,64 @@ export const scenes = {
     await waitForText('Transactions');
   },
 
-  list: (stage) => openBudgets(stage, TYPICAL_DRIVER),
-  'list-extreme': (stage) => openBudgets(stage, EXTREME_DRIVER),
-  'list-empty': (stage) => openBudgets(stage, EMPTY_DRIVER),
-  'list-loading': (stage) => openBudgets(stage, {}, { stalledPaths: /^\/budgets$/ }),
+  list: (context) => openBudgets(context, TYPICAL_DRIVER),
+  'list-extreme': (context) => openBudgets(context, EXTREME_DRIVER),
+  'list-empty': (context) => openBudgets(context, EMPTY_DRIVER),
+  'list-loading': (context) => openBudgets(context, {}, { stalledPaths: /^\/budgets$/ }),
 
-  async 'list-error'(stage) {
-    await openBudgets(stage, {}, { failedPaths: /^\/budgets$/ });
-    await stage.waitForText("We couldn't load this");
+  async 'list-error'(context) {
+    await openBudgets(context, {}, { failedPaths: /^\/budgets$/ });
+    await context.waitForText("We couldn't load this");
   },
 
-  category: (stage) => openCategory(stage, 'Fuel', TYPICAL_DRIVER),
-  'category-extreme': (stage) => openCategory(stage, LONG_CATEGORY_NAME, EXTREME_DRIVER),
-  'category-annual': (stage) => openCategory(stage, 'Registration', EXTREME_DRIVER),
-  'category-no-spend': (stage) => openCategory(stage, 'Tyres', TYPICAL_DRIVER),
-  'category-early-not-offered': (stage) =>
-    openCategory(stage, 'Fuel', {
+  category: (context) => openCategory(context, 'Fuel', TYPICAL_DRIVER),
+  'category-extreme': (context) => openCategory(context, LONG_CATEGORY_NAME, EXTREME_DRIVER),
+  'category-annual': (context) => openCategory(context, 'Registration', EXTREME_DRIVER),
+  'category-no-spend': (context) => openCategory(context, 'Tyres', TYPICAL_DRIVER),
+  'category-early-not-offered': (context) =>
+    openCategory(context, 'Fuel', {
       features: [],
       budgets: [{ year_start: getRelativeDate(-5), spent_ytd: '88.10' }],
     }),
 
-  async 'category-offline'(stage) {
-    await openBudgets(stage, TYPICAL_DRIVER);
-    await stage.waitForText('Left this lease year');
-    await stage.setOnline(false);
-    await stage.pressButton(/^Fuel\. /);
+  async 'category-offline'(context) {
+    await openBudgets(context, TYPICAL_DRIVER);
+    await context.waitForText('Left this lease year');
+    await context.setOnline(false);
+    await context.pressButton(/^Fuel\. /);
   },
 
-  'request-empty': (stage) => openRequestForm(stage),
+  'request-empty': (context) => openRequestForm(context),
 
-  async request(stage) {
-    const driver = await openRequestForm(stage);
-    await sendRequest(stage, '9,000');
+  async request(context) {
+    const driver = await openRequestForm(context);
+    await sendRequest(context, '9,000');
     await decideRequest(driver, { state: 'declined', reason: 'Please call us about this one.' });
-    await stage.typeText('New yearly budget', '3,900');
-    await stage.waitForText('+$50.00');
+    await context.typeText('New yearly budget', '3,900');
+    await context.waitForText('+$50.00');
+    await context.waitUntilToastHides();
   },
 
-  async 'request-extreme'(stage) {
-    await openRequestForm(stage, LONG_CATEGORY_NAME, EXTREME_DRIVER);
-    await stage.typeText('New yearly budget', '0');
-    await stage.waitForText('per pay');
+  async 'request-extreme'(context) {
+    await openRequestForm(context, LONG_CATEGORY_NAME, EXTREME_DRIVER);
+    await context.typeText('New yearly budget', '0');
+    await context.waitForText('per pay');
   },
 
-  async 'request-invalid'(stage) {
-    await openRequestForm(stage);
-    await stage.typeText('New yearly budget', '2600');
-    await stage.pressButton('Send request');
+  async 'request-invalid'(context) {
+    await openRequestForm(context);
+    await context.typeText('New yearly budget', '2600');
+    await context.pressButton('Send request');
   },
 
-  async 'request-offline'(stage) {
-    await openRequestForm(stage);
-    await stage.setOnline(false);
-    await stage.typeText('New yearly budget', '3,900');
+  async 'request-offline'(context) {
+    await openRequestForm(context);
+    await context.setOnline(false);
+    await context.typeText('New yearly budget', '3,900');
   },
 
-  async 'request-pending'(stage) {
-    await openRequestForm(stage);
-    await sendRequest(stage, '3,900');
+  async 'request-pending'(context) {
+    await openRequestForm(context);
+    await sendRequest(context, '3,900');
   },
 };

@@ -6,7 +6,6 @@ import {
 } from '../../backend/claims.js';
 import { getRelativeDate } from '../../backend/rows.js';
 
-const TOAST_DURATION_MS = 4500;
 const CATEGORIES = ['Fuel', 'Servicing', 'Tyres', 'Insurance', 'Car wash'];
 const LONG_CATEGORY = 'Comprehensive insurance and roadside assistance';
 const LONG_REASON =
@@ -63,16 +62,16 @@ async function createElectricDriver(backend) {
   return driver;
 }
 
-async function openClaims(stage, createSceneDriver = createDriver, appOptions = {}) {
-  await stage.openApp({ driver: await createSceneDriver(stage.backend), ...appOptions });
-  await stage.waitForText('Available balance');
-  await stage.openTab('Claims');
+async function openClaims(context, createSceneDriver = createDriver, appOptions = {}) {
+  await context.openApp({ driver: await createSceneDriver(context.backend), ...appOptions });
+  await context.waitForText('Available balance');
+  await context.openTab('Claims');
 }
 
-async function openClaim(stage, amount, createSceneDriver = createDriverWithClaims) {
-  await openClaims(stage, createSceneDriver);
-  await stage.pressButton(amount);
-  await stage.page.getByRole('button', { name: 'View receipt full screen' }).waitFor();
+async function openClaim(context, amount, createSceneDriver = createDriverWithClaims) {
+  await openClaims(context, createSceneDriver);
+  await context.pressButton(amount);
+  await context.page.getByRole('button', { name: 'View receipt full screen' }).waitFor();
 }
 
 async function photographReceipt({ pressButton }) {
@@ -87,163 +86,174 @@ async function fillClaim({ page, typeText, pressButton }, amount, category) {
   await page.getByRole('radio', { name: category }).click();
 }
 
-async function queueClaimOffline(stage) {
-  await openClaims(stage, createDriverWithClaims);
-  await stage.waitForText('$82.40');
-  await stage.setOnline(false);
-  await photographReceipt(stage);
-  await fillClaim(stage, '18', 'Car wash');
-  await stage.pressButton('Submit claim');
-  await stage.waitForText('Queued');
-  await stage.page.waitForTimeout(TOAST_DURATION_MS);
+async function queueClaimOffline(context) {
+  await openClaims(context, createDriverWithClaims);
+  await context.waitForText('$82.40');
+  await context.setOnline(false);
+  await photographReceipt(context);
+  await fillClaim(context, '18', 'Car wash');
+  await context.pressButton('Submit claim');
+  await context.waitForText('Queued');
+  await context.waitUntilToastHides();
 }
 
 export const scenes = {
-  async list(stage) {
-    await openClaims(stage, createDriverWithClaims);
-    await stage.waitForText('$82.40');
+  async list(context) {
+    await openClaims(context, createDriverWithClaims);
+    await context.waitForText('$82.40');
   },
 
-  async 'list-longest'(stage) {
-    await openClaims(stage, createLongestDriver);
-    await stage.waitForText('$10,000.00');
+  async 'list-longest'(context) {
+    await openClaims(context, createLongestDriver);
+    await context.waitForText('$10,000.00');
   },
 
-  async 'list-empty'(stage) {
-    await openClaims(stage);
-    await stage.waitForText('No claims yet');
+  async 'list-empty'(context) {
+    await openClaims(context);
+    await context.waitForText('No claims yet');
   },
 
-  'list-loading': (stage) => openClaims(stage, createDriver, { stalledPaths: /^\/claims/ }),
+  'list-loading': (context) => openClaims(context, createDriver, { stalledPaths: /^\/claims/ }),
 
-  async 'list-error'(stage) {
-    await openClaims(stage, createDriver, { failedPaths: /^\/claims/ });
-    await stage.waitForText("We couldn't load this");
+  async 'list-error'(context) {
+    await openClaims(context, createDriver, { failedPaths: /^\/claims/ });
+    await context.waitForText("We couldn't load this");
   },
 
-  'list-not-offered': (stage) =>
-    openClaims(stage, (backend) => createDriver(backend, { features: ['km'] })),
+  'list-not-offered': (context) =>
+    openClaims(context, (backend) => createDriver(backend, { features: ['km'] })),
 
   'list-offline': queueClaimOffline,
 
-  async 'list-stale'(stage) {
-    await openClaims(stage, createDriverWithClaims);
-    await stage.waitForText('$82.40');
-    await stage.page.evaluate(() => window.fakes.clock.advance(2 * 24 * 60 * 60 * 1000));
-    await stage.setOnline(false);
+  async 'list-stale'(context) {
+    await openClaims(context, createDriverWithClaims);
+    await context.waitForText('$82.40');
+    await context.page.evaluate(() => window.fakes.clock.advance(2 * 24 * 60 * 60 * 1000));
+    await context.setOnline(false);
   },
 
-  async 'list-needs-attention'(stage) {
-    await queueClaimOffline(stage);
-    await stage.page.evaluate(() => (window.fakes.photoFiles.findUri = async () => null));
-    await stage.setOnline(true);
-    await stage.waitForText('Needs attention');
+  async 'list-needs-attention'(context) {
+    await queueClaimOffline(context);
+    await context.page.evaluate(() => (window.fakes.photoFiles.findUri = async () => null));
+    await context.setOnline(true);
+    await context.waitForText('Needs attention');
   },
 
-  async new(stage) {
-    await openClaims(stage);
-    await stage.pressButton('New claim');
+  async new(context) {
+    await openClaims(context);
+    await context.pressButton('New claim');
   },
 
-  async 'new-reading'(stage) {
-    await openClaims(stage, createDriver, { stalledPaths: /^\/media/ });
-    await photographReceipt(stage);
-    await stage.waitForText('Reading your receipt');
+  async 'new-reading'(context) {
+    await openClaims(context, createDriver, { stalledPaths: /^\/media/ });
+    await photographReceipt(context);
+    await context.waitForText('Reading your receipt');
   },
 
-  async 'new-filled'(stage) {
-    await openClaims(stage);
-    await photographReceipt(stage);
-    await stage.waitForText('Filled in from your receipt');
+  async 'new-filled'(context) {
+    await openClaims(context);
+    await photographReceipt(context);
+    await context.waitForText('Filled in from your receipt');
   },
 
-  async 'new-duplicate'(stage) {
-    await openClaims(stage, createDriverWithClaims);
-    await photographReceipt(stage);
-    await stage.waitForText('Possible duplicate');
+  async 'new-duplicate'(context) {
+    await openClaims(context, createDriverWithClaims);
+    await photographReceipt(context);
+    await context.waitForText('Possible duplicate');
   },
 
-  async 'new-invalid'(stage) {
-    await openClaims(stage);
-    await stage.pressButton('New claim');
-    await stage.pressButton('Submit claim');
+  async 'new-invalid'(context) {
+    await openClaims(context);
+    await context.pressButton('New claim');
+    await context.pressButton('Submit claim');
   },
 
-  async 'new-camera-denied'(stage) {
-    await openClaims(stage);
-    await stage.page.evaluate(() => (window.fakes.camera.status = 'denied'));
-    await photographReceipt(stage);
-    await stage.waitForText('Camera access is off');
+  async 'new-camera-denied'(context) {
+    await openClaims(context);
+    await context.page.evaluate(() => (window.fakes.camera.status = 'denied'));
+    await photographReceipt(context);
+    await context.waitForText('Camera access is off');
   },
 
-  async 'new-longest'(stage) {
-    await openClaims(stage, createLongestDriver);
-    await stage.waitForText('$10,000.00');
-    await stage.setOnline(false);
-    await photographReceipt(stage);
-    await fillClaim(stage, '9,999.99', LONG_CATEGORY);
-    await stage.page.getByText('payment may wait').scrollIntoViewIfNeeded();
+  async 'new-longest'(context) {
+    await openClaims(context, createLongestDriver);
+    await context.waitForText('$10,000.00');
+    await context.setOnline(false);
+    await photographReceipt(context);
+    await fillClaim(context, '9,999.99', LONG_CATEGORY);
+    await context.page.getByText('payment may wait').scrollIntoViewIfNeeded();
   },
 
-  detail: (stage) => openClaim(stage, '$82.40'),
+  detail: (context) => openClaim(context, '$82.40'),
 
-  'detail-reimbursed': (stage) => openClaim(stage, '$79.35'),
+  'detail-reimbursed': (context) => openClaim(context, '$79.35'),
 
-  'detail-rejected-longest': (stage) => openClaim(stage, '$10,000.00', createLongestDriver),
+  'detail-rejected-longest': (context) => openClaim(context, '$10,000.00', createLongestDriver),
 
-  async 'detail-withdraw'(stage) {
-    await openClaim(stage, '$82.40');
-    await stage.pressButton('Withdraw claim');
+  async 'detail-withdraw'(context) {
+    await openClaim(context, '$82.40');
+    await context.pressButton('Withdraw claim');
   },
 
-  async 'detail-queued'(stage) {
-    await queueClaimOffline(stage);
-    await stage.pressButton('$18.00');
+  async 'detail-queued'(context) {
+    await queueClaimOffline(context);
+    await context.pressButton('$18.00');
   },
 
-  async 'detail-loading'(stage) {
-    await openClaims(stage, createDriverWithClaims, { stalledPaths: /^\/claims\// });
-    await stage.pressButton('$82.40');
+  async 'detail-offline'(context) {
+    await openClaims(context, createDriverWithClaims);
+    await context.waitForText('$35.00');
+    await context.setOnline(false);
+    await context.pressButton('$35.00');
+    await context.waitForText('Why it was rejected');
   },
 
-  async 'detail-photo-error'(stage) {
-    await openClaims(stage, createDriverWithClaims, { failedPaths: /\/image$/ });
-    await stage.pressButton('$120.00');
-    await stage.waitForText("We couldn't load the photo");
+  async 'detail-loading'(context) {
+    await openClaims(context, createDriverWithClaims, { stalledPaths: /^\/claims\// });
+    await context.pressButton('$82.40');
   },
 
-  async photo(stage) {
-    await openClaim(stage, '$82.40');
-    await stage.pressButton('View receipt full screen');
-    await stage.page.getByRole('img', { name: 'Receipt photo' }).first().dblclick({ force: true });
-    await stage.waitForText('250%');
+  async 'detail-photo-error'(context) {
+    await openClaims(context, createDriverWithClaims, { failedPaths: /\/image$/ });
+    await context.pressButton('$120.00');
+    await context.waitForText("We couldn't load the photo");
   },
 
-  async 'home-charging'(stage) {
-    await openClaims(stage, createElectricDriver);
-    await stage.pressButton('Claim home charging');
-    await stage.waitForText('$69.35');
+  async photo(context) {
+    await openClaim(context, '$82.40');
+    await context.pressButton('View receipt full screen');
+    await context.page
+      .getByRole('img', { name: 'Receipt photo' })
+      .first()
+      .dblclick({ force: true });
+    await context.waitForText('250%');
   },
 
-  async 'home-charging-readings'(stage) {
-    await openClaims(stage, createElectricDriver);
-    await stage.pressButton('Claim home charging');
-    await stage.pressButton('From reading');
+  async 'home-charging'(context) {
+    await openClaims(context, createElectricDriver);
+    await context.pressButton('Claim home charging');
+    await context.waitForText('$69.35');
   },
 
-  async 'home-charging-list'(stage) {
-    await openClaims(stage, createElectricDriver);
-    await stage.pressButton('Claim home charging');
-    await stage.pressButton('Take photo');
-    await stage.waitForText('Retake');
-    await stage.pressButton('Submit claim');
-    await stage.waitForText('$69.35');
-    await stage.page.getByText('Claim saved').waitFor();
+  async 'home-charging-readings'(context) {
+    await openClaims(context, createElectricDriver);
+    await context.pressButton('Claim home charging');
+    await context.pressButton('From reading');
   },
 
-  async 'home-charging-detail'(stage) {
-    await scenes['home-charging-list'](stage);
-    await stage.pressButton('$69.35');
-    await stage.waitForText('Withdraw claim');
+  async 'home-charging-list'(context) {
+    await openClaims(context, createElectricDriver);
+    await context.pressButton('Claim home charging');
+    await context.pressButton('Take photo');
+    await context.waitForText('Retake');
+    await context.pressButton('Submit claim');
+    await context.waitForText('$69.35');
+    await context.page.getByText('Claim saved').waitFor();
+  },
+
+  async 'home-charging-detail'(context) {
+    await scenes['home-charging-list'](context);
+    await context.pressButton('$69.35');
+    await context.waitForText('Withdraw claim');
   },
 };

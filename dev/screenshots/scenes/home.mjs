@@ -5,14 +5,14 @@ import {
   openAsNewDriver,
   SEEDED_EMAIL,
   TYPICAL_DRIVER,
-} from '../figureDrivers.mjs';
+} from '../drivers.mjs';
 
 const TWO_DAYS_MS = 48 * 60 * 60 * 1000;
 
 function createScene(driverOptions, expectedText, appOptions) {
-  return async function playScene(stage) {
-    await openAsNewDriver(stage, driverOptions, appOptions);
-    await stage.waitForText(expectedText);
+  return async function runScene(context) {
+    await openAsNewDriver(context, driverOptions, appOptions);
+    await context.waitForText(expectedText);
   };
 }
 
@@ -21,10 +21,10 @@ async function openSeededHome({ openApp, waitForText }) {
   await waitForText('is ready');
 }
 
-async function openWithTwoLeases(stage) {
-  const driver = await stage.backend.createDriver(TYPICAL_DRIVER);
+async function openWithTwoLeases(context) {
+  const driver = await context.backend.createDriver(TYPICAL_DRIVER);
   const { driver_ref, email } = driver.leaseRow;
-  await stage.backend.loadLease(driver.provider, {
+  await context.backend.loadLease(driver.provider, {
     lease: {
       driver_ref,
       email,
@@ -34,8 +34,8 @@ async function openWithTwoLeases(stage) {
       closed_on: getRelativeDate(-14, 'month'),
     },
   });
-  await stage.openApp({ driver });
-  await stage.pressButton('Switch lease');
+  await context.openApp({ driver });
+  await context.pressButton('Switch lease');
 }
 
 export const scenes = {
@@ -58,31 +58,31 @@ export const scenes = {
     failedPaths: /^\/(balance|budgets)$/,
   }),
 
-  async 'hidden-balance'(stage) {
-    await openSeededHome(stage);
-    await stage.pressButton('Hide balance');
+  async 'hidden-balance'(context) {
+    await openSeededHome(context);
+    await context.pressButton('Hide balance');
   },
 
-  async offline(stage) {
-    await openSeededHome(stage);
-    await stage.setOnline(false);
+  async offline(context) {
+    await openSeededHome(context);
+    await context.setOnline(false);
   },
 
-  async stale(stage) {
-    await openSeededHome(stage);
-    await stage.page.evaluate(
+  async stale(context) {
+    await openSeededHome(context);
+    await context.page.evaluate(
       (offsetMs) => window.fakes.clock.shiftWallClock(offsetMs),
       TWO_DAYS_MS,
     );
-    await stage.setOnline(false);
+    await context.setOnline(false);
   },
 
-  async 'odometer-prompt'(stage) {
-    const { http } = stage.backend;
+  async 'odometer-prompt'(context) {
+    const { http } = context.backend;
     await http.put('/dev/clock', { now: `${new Date().getFullYear() + 1}-03-31T02:00:00Z` });
     try {
-      await openAsNewDriver(stage, { ...EMPTY_DRIVER, lease: { term_months: 60 } });
-      await stage.waitForText('31 March odometer reading');
+      await openAsNewDriver(context, { ...EMPTY_DRIVER, lease: { term_months: 60 } });
+      await context.waitForText('31 March odometer reading');
     } finally {
       await http.put('/dev/clock', { now: null });
     }
@@ -95,9 +95,9 @@ export const scenes = {
 
   switcher: openWithTwoLeases,
 
-  async closed(stage) {
-    await openWithTwoLeases(stage);
-    await stage.page.getByRole('radio', { name: 'Corolla' }).click();
-    await stage.waitForText('This lease closed');
+  async closed(context) {
+    await openWithTwoLeases(context);
+    await context.page.getByRole('radio', { name: 'Corolla' }).click();
+    await context.waitForText('This lease closed');
   },
 };

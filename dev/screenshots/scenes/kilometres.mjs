@@ -1,8 +1,6 @@
 import { createReadings } from '../../backend/claims.js';
 import { getRelativeDate } from '../../backend/rows.js';
 
-const TOAST_DURATION_MS = 4500;
-
 const createRows = (rows) => rows.map(([dayOffset, km]) => [getRelativeDate(dayOffset), km]);
 
 const TYPICAL = {
@@ -16,12 +14,12 @@ const TYPICAL = {
   ]),
 };
 
-async function openKilometres(stage, { readings = [], appOptions, ...driverOptions } = {}) {
-  const driver = await stage.backend.createDriver(driverOptions);
+async function openKilometres(context, { readings = [], appOptions, ...driverOptions } = {}) {
+  const driver = await context.backend.createDriver(driverOptions);
   await createReadings(driver, readings);
-  await stage.openApp({ driver, ...appOptions });
-  await stage.waitForText('Available balance');
-  await stage.openTab('Kilometres');
+  await context.openApp({ driver, ...appOptions });
+  await context.waitForText('Available balance');
+  await context.openTab('Kilometres');
   return driver;
 }
 
@@ -30,85 +28,85 @@ async function enterReading({ typeText, pressButton }, kilometres) {
   await pressButton('Save reading');
 }
 
-async function queueReadingOffline(stage) {
-  const driver = await openKilometres(stage, TYPICAL);
-  await stage.waitForText('Driven so far');
-  await stage.setOnline(false);
-  await enterReading(stage, '20150');
-  await stage.page.waitForTimeout(TOAST_DURATION_MS);
+async function queueReadingOffline(context) {
+  const driver = await openKilometres(context, TYPICAL);
+  await context.waitForText('Driven so far');
+  await context.setOnline(false);
+  await enterReading(context, '20150');
+  await context.waitUntilToastHides();
   return driver;
 }
 
 export const scenes = {
-  typical: (stage) => openKilometres(stage, TYPICAL),
+  typical: (context) => openKilometres(context, TYPICAL),
 
-  'no-reading': (stage) => openKilometres(stage),
+  'no-reading': (context) => openKilometres(context),
 
-  'one-reading': (stage) => openKilometres(stage, { readings: createRows([[-2, 20000]]) }),
+  'one-reading': (context) => openKilometres(context, { readings: createRows([[-2, 20000]]) }),
 
-  'delivery-only': (stage) => openKilometres(stage, { lease: TYPICAL.lease }),
+  'delivery-only': (context) => openKilometres(context, { lease: TYPICAL.lease }),
 
-  'later-baseline': (stage) => openKilometres(stage, { readings: TYPICAL.readings.slice(2) }),
+  'later-baseline': (context) => openKilometres(context, { readings: TYPICAL.readings.slice(2) }),
 
-  longest: (stage) =>
-    openKilometres(stage, {
+  longest: (context) =>
+    openKilometres(context, {
       lease: { start_odometer_km: 104500, annual_km_allowance: 120000, term_months: 60 },
       readings: createRows([[-2, 488888]]),
     }),
 
-  closed: (stage) =>
-    openKilometres(stage, { lease: { ...TYPICAL.lease, closed_on: getRelativeDate(-3) } }),
+  closed: (context) =>
+    openKilometres(context, { lease: { ...TYPICAL.lease, closed_on: getRelativeDate(-3) } }),
 
-  loading: (stage) => openKilometres(stage, { appOptions: { stalledPaths: /^\/readings/ } }),
+  loading: (context) => openKilometres(context, { appOptions: { stalledPaths: /^\/readings/ } }),
 
-  async error(stage) {
-    await openKilometres(stage, { appOptions: { failedPaths: /^\/readings/ } });
-    await stage.waitForText("We couldn't load this");
+  async error(context) {
+    await openKilometres(context, { appOptions: { failedPaths: /^\/readings/ } });
+    await context.waitForText("We couldn't load this");
   },
 
-  'not-offered': (stage) => openKilometres(stage, { features: ['claims'] }),
+  'not-offered': (context) => openKilometres(context, { features: ['claims'] }),
 
-  async invalid(stage) {
-    await openKilometres(stage, TYPICAL);
-    await enterReading(stage, '19500');
+  async invalid(context) {
+    await openKilometres(context, TYPICAL);
+    await enterReading(context, '19500');
   },
 
-  async 'pace-confirmation'(stage) {
-    await openKilometres(stage, TYPICAL);
-    await enterReading(stage, '25000');
+  async 'pace-confirmation'(context) {
+    await openKilometres(context, TYPICAL);
+    await enterReading(context, '25000');
   },
 
-  async queued(stage) {
-    await queueReadingOffline(stage);
-    await stage.page.getByText('Queued').scrollIntoViewIfNeeded();
+  async queued(context) {
+    await queueReadingOffline(context);
+    await context.page.getByText('Queued').scrollIntoViewIfNeeded();
   },
 
-  async 'needs-attention'(stage) {
-    const driver = await queueReadingOffline(stage);
+  async 'needs-attention'(context) {
+    const driver = await queueReadingOffline(context);
     await createReadings(driver, createRows([[-1, 20400]]));
-    await stage.setOnline(true);
-    await stage.page.getByRole('button', { name: 'Discard' }).scrollIntoViewIfNeeded();
+    await context.setOnline(true);
+    await context.page.getByRole('button', { name: 'Discard' }).scrollIntoViewIfNeeded();
   },
 
-  async edit(stage) {
-    await openKilometres(stage, TYPICAL);
-    await stage.pressButton('Edit reading');
+  async edit(context) {
+    await openKilometres(context, TYPICAL);
+    await context.pressButton('Edit reading');
   },
 
-  async delete(stage) {
-    await openKilometres(stage, TYPICAL);
-    await stage.pressButton('Delete reading');
+  async delete(context) {
+    await openKilometres(context, TYPICAL);
+    await context.pressButton('Delete reading');
   },
 
-  async 'fbt-prompt'(stage) {
+  async 'fbt-prompt'(context) {
     const now = new Date(new Date().getFullYear() + 1, 3, 2, 12);
-    await stage.page.clock.setSystemTime(now);
-    await stage.backend.http.put('/dev/clock', { now: now.toISOString() });
+    await context.page.clock.setSystemTime(now);
+    await context.backend.http.put('/dev/clock', { now: now.toISOString() });
     try {
-      await openKilometres(stage, TYPICAL);
-      await stage.waitForText('Add your 31 March reading');
+      await openKilometres(context, TYPICAL);
+      await context.waitForText('Add your 31 March reading');
     } finally {
-      await stage.backend.http.put('/dev/clock', { now: null });
+      await context.backend.http.put('/dev/clock', { now: null });
     }
   },
 };

@@ -1,11 +1,11 @@
 import { getRelativeDate } from '../../backend/rows.js';
-import { EXTREME_DRIVER, openAsNewDriver, SEEDED_EMAIL } from '../figureDrivers.mjs';
+import { EXTREME_DRIVER, openAsNewDriver, SEEDED_EMAIL } from '../drivers.mjs';
 
 function createScene(driverOptions, expectedText, appOptions) {
-  return async function playScene(stage) {
-    await openAsNewDriver(stage, driverOptions, appOptions);
-    await stage.pressButton(/^Residual/);
-    await stage.waitForText(expectedText);
+  return async function runScene(context) {
+    await openAsNewDriver(context, driverOptions, appOptions);
+    await context.pressButton(/^Residual/);
+    await context.waitForText(expectedText);
   };
 }
 

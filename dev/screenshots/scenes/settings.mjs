@@ -1,33 +1,33 @@
-const email = 'sam@example.com';
+import { SEEDED_EMAIL } from '../drivers.mjs';
 
 async function openSettings({ openApp, openTab }, options) {
-  await openApp({ email, ...options });
+  await openApp({ email: SEEDED_EMAIL, ...options });
   await openTab('Settings');
 }
 
 export const scenes = {
-  async default(stage) {
-    await openSettings(stage, { lockSetting: 'on' });
-    await stage.waitForText(email);
+  async default(context) {
+    await openSettings(context, { lockSetting: 'on' });
+    await context.waitForText(SEEDED_EMAIL);
   },
 
-  async loading(stage) {
-    await openSettings(stage, { stalledPaths: /^\/lease/ });
+  async loading(context) {
+    await openSettings(context, { stalledPaths: /^\/lease/ });
   },
 
-  async error(stage) {
-    await openSettings(stage, { failedPaths: /^\/lease/ });
-    await stage.waitForText(/load your account/);
+  async error(context) {
+    await openSettings(context, { failedPaths: /^\/lease/ });
+    await context.waitForText(/load your account/);
   },
 
-  async 'offline-no-screen-lock'(stage) {
-    await openSettings(stage, { lockCapabilities: { hasPasscode: false, biometricName: null } });
-    await stage.waitForText(email);
-    await stage.setOnline(false);
+  async 'offline-no-screen-lock'(context) {
+    await openSettings(context, { lockCapabilities: { hasPasscode: false, biometricName: null } });
+    await context.waitForText(SEEDED_EMAIL);
+    await context.setOnline(false);
   },
 
-  async 'sign-out'(stage) {
-    await openSettings(stage);
-    await stage.pressButton('Sign out');
+  async 'sign-out'(context) {
+    await openSettings(context);
+    await context.pressButton('Sign out');
   },
 };

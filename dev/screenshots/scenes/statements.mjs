@@ -1,45 +1,45 @@
-import { openAsNewDriver, SEEDED_EMAIL } from '../figureDrivers.mjs';
+import { openAsNewDriver, SEEDED_EMAIL } from '../drivers.mjs';
 
 // The browser's PDF viewer gives no signal when it has drawn a page.
 const PDF_RENDER_DELAY_MS = 5000;
 
-async function openSeededList(stage, appOptions) {
-  await stage.openApp({ email: SEEDED_EMAIL, ...appOptions });
-  await stage.pressButton(/^Statements\. /);
+async function openSeededList(context, appOptions) {
+  await context.openApp({ email: SEEDED_EMAIL, ...appOptions });
+  await context.pressButton(/^Statements\. /);
 }
 
-async function openLatestStatement(stage, appOptions) {
-  await openSeededList(stage, appOptions);
-  await stage.page.getByRole('button', { name: 'PDF' }).first().click();
+async function openLatestStatement(context, appOptions) {
+  await openSeededList(context, appOptions);
+  await context.page.getByRole('button', { name: 'PDF' }).first().click();
 }
 
-async function openNewDriverList(stage, driverOptions) {
-  await openAsNewDriver(stage, driverOptions);
-  await stage.pressButton(/^Statements\. /);
+async function openNewDriverList(context, driverOptions) {
+  await openAsNewDriver(context, driverOptions);
+  await context.pressButton(/^Statements\. /);
 }
 
 export const scenes = {
-  list: (stage) => openSeededList(stage),
-  'list-empty': (stage) => openNewDriverList(stage, {}),
-  'list-not-offered': (stage) => openNewDriverList(stage, { features: [] }),
-  'list-loading': (stage) => openSeededList(stage, { stalledPaths: /^\/statements$/ }),
+  list: (context) => openSeededList(context),
+  'list-empty': (context) => openNewDriverList(context, {}),
+  'list-not-offered': (context) => openNewDriverList(context, { features: [] }),
+  'list-loading': (context) => openSeededList(context, { stalledPaths: /^\/statements$/ }),
 
-  async 'list-offline'(stage) {
-    await openSeededList(stage);
-    await stage.waitForText('PDF');
-    await stage.setOnline(false);
+  async 'list-offline'(context) {
+    await openSeededList(context);
+    await context.waitForText('PDF');
+    await context.setOnline(false);
   },
 
-  async viewer(stage) {
-    await openLatestStatement(stage);
-    await stage.waitForText('Page 1 of');
-    await stage.page.waitForTimeout(PDF_RENDER_DELAY_MS);
+  async viewer(context) {
+    await openLatestStatement(context);
+    await context.waitForText('Page 1 of');
+    await context.page.waitForTimeout(PDF_RENDER_DELAY_MS);
   },
 
-  'viewer-downloading': (stage) => openLatestStatement(stage, { stalledPaths: /pdf$/ }),
+  'viewer-downloading': (context) => openLatestStatement(context, { stalledPaths: /pdf$/ }),
 
-  async 'viewer-error'(stage) {
-    await openLatestStatement(stage, { failedPaths: /pdf$/ });
-    await stage.waitForText("We couldn't load this");
+  async 'viewer-error'(context) {
+    await openLatestStatement(context, { failedPaths: /pdf$/ });
+    await context.waitForText("We couldn't load this");
   },
 };

@@ -53,8 +53,8 @@ export const EXTREME_DRIVER = {
 export const EMPTY_DRIVER = { balance: null, budgets: [] };
 
 /** Opens the app as a new driver made from `driverOptions`, and returns the driver. */
-export async function openAsNewDriver(stage, driverOptions, appOptions) {
-  const driver = await stage.backend.createDriver(driverOptions);
-  await stage.openApp({ driver, ...appOptions });
+export async function openAsNewDriver(context, driverOptions, appOptions) {
+  const driver = await context.backend.createDriver(driverOptions);
+  await context.openApp({ driver, ...appOptions });
   return driver;
 }

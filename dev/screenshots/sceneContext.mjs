@@ -1,7 +1,9 @@
 import { getLockSettingKey, SESSION_KEY } from '../../constants/storageKeys.js';
 
+const TOAST_DURATION_MS = 4500;
+
 /** Returns what a scene uses to drive the preview in `page`. */
-export function createStage({ page, backend, previewUrl, signInOnce }) {
+export function createSceneContext({ page, backend, previewUrl, signInOnce }) {
   const findVisible = (locator) => locator.filter({ visible: true }).last();
 
   /**
@@ -43,6 +45,7 @@ export function createStage({ page, backend, previewUrl, signInOnce }) {
     pressButton: (name) => findVisible(page.getByRole('button', { name })).click(),
     typeText: (label, text) => findVisible(page.getByRole('textbox', { name: label })).fill(text),
     waitForText: (text) => findVisible(page.getByText(text)).waitFor(),
+    waitUntilToastHides: () => page.waitForTimeout(TOAST_DURATION_MS),
     setOnline: (isOnline) =>
       page.evaluate((value) => window.fakes.network.setOnline(value), isOnline),
   };
