@@ -19,6 +19,7 @@ export default function Chip({ label, icon, tone = 'neutral', style }) {
 
 const styles = StyleSheet.create({
   chip: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

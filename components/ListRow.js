@@ -1,13 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import useIsNarrow from '../hooks/useIsNarrow';
+import useIsNarrow, { MINIMAL_WIDTH } from '../hooks/useIsNarrow';
 import { spacing } from '../styles/theme';
 import Icon from './Icon';
 import IconDisc from './IconDisc';
 import Text from './Text';
 import Touchable from './Touchable';
-
-const MIN_SIDE_BY_SIDE_WIDTH = 260;
 
 /**
  * A row for RowGroup or CardList. `value` is text at the right edge, with `trailing` beneath it.
@@ -25,8 +23,9 @@ export default function ListRow({
   ...containerProps
 }) {
   const Container = onPress ? Touchable : View;
-  // With large text, a value beside the labels would leave them too little room to keep words whole.
-  const isStacked = useIsNarrow(MIN_SIDE_BY_SIDE_WIDTH) && Boolean(value);
+  // With large text, an icon or a value would leave the labels too little room to keep words whole.
+  const isMinimal = useIsNarrow(MINIMAL_WIDTH);
+  const isStacked = isMinimal && Boolean(value);
   const trailingContent = Boolean(value || trailing) && (
     <View style={isStacked ? styles.stackedTrailing : styles.trailing}>
       {Boolean(value) && <Text variant="bodyStrong">{value}</Text>}
@@ -35,7 +34,7 @@ export default function ListRow({
   );
   return (
     <Container onPress={onPress} style={styles.row} {...containerProps}>
-      {icon && <IconDisc icon={icon} tone={tone} />}
+      {icon && !isMinimal && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.labels}>
         <Text variant="bodyStrong" color={titleColor}>
           {title}

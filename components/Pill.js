@@ -30,7 +30,7 @@ export default function Pill({ label, icon, isSelected, style, ...touchableProps
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', paddingVertical: spacing.xs },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

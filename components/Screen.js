@@ -3,14 +3,15 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import useFocusedInputScroll from '../hooks/useFocusedInputScroll';
+import useIsNarrow, { MINIMAL_WIDTH } from '../hooks/useIsNarrow';
 import useRefreshControl from '../hooks/useRefreshControl';
 import { colors, spacing } from '../styles/theme';
 import ScreenHeader from './ScreenHeader';
 
 /**
  * The frame of every signed-in screen: header, safe areas, keyboard avoidance and a pinned `footer`.
- * `onRefresh` returns a promise and enables pull to refresh. Pass `isScrollable={false}` when the
- * content scrolls itself, as CardList does.
+ * `onRefresh` returns a promise and enables pull to refresh. `isScrollable` is false while the
+ * content scrolls itself, as CardList does; an error state in its place does not.
  */
 export default function Screen({
   title,
@@ -24,6 +25,8 @@ export default function Screen({
   const isTab = useNavigation().getState().type === 'tab';
   const refreshControl = useRefreshControl(onRefresh);
   const scrollProps = useFocusedInputScroll();
+  // With very large text, a pinned footer and the keyboard would leave no room for a field.
+  const isFooterInline = useIsNarrow(MINIMAL_WIDTH) && isScrollable;
 
   return (
     // The tab bar covers the bottom inset on a tab.
@@ -37,11 +40,12 @@ export default function Screen({
             contentContainerStyle={styles.scrollContent}
           >
             {children}
+            {footer && isFooterInline && <View style={styles.inlineFooter}>{footer}</View>}
           </ScrollView>
         ) : (
           <View style={[styles.fill, styles.content]}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && !isFooterInline && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -54,5 +58,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content,
   scrollContent: { ...content, flexGrow: 1, paddingBottom: spacing.screen },
+  inlineFooter: { gap: spacing.sm, marginTop: 'auto' },
   footer: { ...content, gap: spacing.sm, paddingVertical: spacing.md },
 });

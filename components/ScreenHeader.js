@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '../styles/theme';
 import IconButton from './IconButton';
-import Text from './Text';
+import Text, { getMaxFontScale } from './Text';
 
 /** A large title on a tab; a back button and a centred title on a stack screen. */
 export default function ScreenHeader({ title, action, isTab }) {
@@ -33,6 +33,7 @@ export default function ScreenHeader({ title, action, isTab }) {
         role="heading"
         variant="subheading"
         align="center"
+        maxFontSizeMultiplier={getMaxFontScale('title')}
         numberOfLines={2}
         style={styles.title}
       >

@@ -33,7 +33,11 @@ export default function AuthLayout({ title, message, onBack, children }) {
         <View style={[styles.banner, isCompact && styles.compactBanner]}>
           <BrandMark size={isCompact ? 36 : 72} />
           <Text variant={isCompact ? 'figure' : 'title'}>Novalane</Text>
-          {!isCompact && <Text color="textSecondary">Your novated lease, at a glance</Text>}
+          {!isCompact && (
+            <Text color="textSecondary" align="center">
+              Your novated lease, at a glance
+            </Text>
+          )}
           {onBack && (
             <IconButton icon="chevron-back" label="Back" onPress={onBack} style={styles.back} />
           )}
@@ -65,6 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
     paddingVertical: 44,
   },
   compactBanner: { flexGrow: 0, flexDirection: 'row', paddingVertical: spacing.md },

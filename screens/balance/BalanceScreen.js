@@ -43,7 +43,7 @@ export default function BalanceScreen() {
     <Screen
       title="Balance"
       headerAction={lease && <ExportButton lease={lease} />}
-      isScrollable={false}
+      isScrollable={!balanceQuery.data}
     >
       <QueryState query={balanceQuery} skeleton={<BalanceSkeleton />}>
         {(balance) => (

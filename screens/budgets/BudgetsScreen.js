@@ -29,7 +29,7 @@ export default function BudgetsScreen({ navigation }) {
   }
 
   return (
-    <Screen title="Budgets" headerAction={<LeaseSwitcher />} isScrollable={false}>
+    <Screen title="Budgets" headerAction={<LeaseSwitcher />} isScrollable={!budgetsQuery.data}>
       <QueryState query={budgetsQuery} skeleton={<BudgetsSkeleton />}>
         {(budgetList) => (
           <CardList

@@ -63,7 +63,11 @@ export default function CategoryDetailScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title={budgetQuery.data?.name ?? 'Budget'} footer={footer} isScrollable={false}>
+    <Screen
+      title={budgetQuery.data?.name ?? 'Budget'}
+      footer={footer}
+      isScrollable={!budgetQuery.data}
+    >
       <QueryState query={budgetQuery} skeleton={<CategorySkeleton />}>
         {(budget) => (
           <TransactionList

@@ -86,7 +86,7 @@ export default function EstimateCard({ lease, categoryId, newAnnual }) {
         <Figure
           label="After the change"
           value={estimate ? formatMoney(estimate.new_deduction) : NO_AMOUNT}
-          align={isStacked ? 'left' : 'right'}
+          align="right"
           style={isOutdated && styles.outdated}
         />
       </SplitRow>

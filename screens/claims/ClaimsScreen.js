@@ -12,7 +12,7 @@ import QueueBanner from '../../components/QueueBanner';
 import Screen from '../../components/Screen';
 import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
-import useIsNarrow from '../../hooks/useIsNarrow';
+import useIsNarrow, { MINIMAL_WIDTH } from '../../hooks/useIsNarrow';
 import { useClaimsQuery } from '../../services/claims.service';
 import { useHomeChargingQuery } from '../../services/homeCharging.service';
 import { useIsFeatureOffered, useLeaseQuery, useLeasesQuery } from '../../services/lease.service';
@@ -21,8 +21,6 @@ import { useIsOnline } from '../../stores/network.store';
 import ClaimRow from './ClaimRow';
 import { createClaimSections } from './claimSections';
 import { CLAIM_STATES } from './claimStates';
-
-const FULL_HEADER_MIN_WIDTH = 260;
 
 const FILTERS = [
   { value: null, label: 'All' },
@@ -83,7 +81,7 @@ export default function ClaimsScreen({ navigation, route }) {
   const { query, claims } = useFilteredClaims(state);
   const isOffered = useIsFeatureOffered('claims') && query.error?.code !== 'feature_off';
   const isClosed = useLeaseQuery().data?.is_closed ?? false;
-  const hasShortLabel = useIsNarrow(FULL_HEADER_MIN_WIDTH);
+  const hasShortLabel = useIsNarrow(MINIMAL_WIDTH);
   const homeCharging = useHomeChargingQuery().data;
 
   // Queued claims show whatever happens to the query: they exist nowhere else.

@@ -36,5 +36,5 @@ export default function DueBadges({ dueItems }) {
 
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  badge: { maxWidth: '100%', paddingVertical: spacing.xs },
+  badge: { paddingVertical: spacing.xs },
 });

@@ -70,7 +70,7 @@ export default function InboxScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Inbox" headerAction={markAllButton} isScrollable={false}>
+    <Screen title="Inbox" headerAction={markAllButton} isScrollable={!notificationsQuery.data}>
       <ErrorBanner error={markRead.error} />
       <QueryState query={notificationsQuery}>
         {({ items }) => (

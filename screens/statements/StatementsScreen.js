@@ -41,7 +41,7 @@ export default function StatementsScreen({ navigation }) {
   }
 
   return (
-    <Screen title="Statements" isScrollable={false}>
+    <Screen title="Statements" isScrollable={!statementsQuery.data}>
       <QueryState query={statementsQuery} isOffered={isOffered}>
         {({ items }) => (
           <CardList
