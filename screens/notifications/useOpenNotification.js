@@ -28,8 +28,8 @@ export default function useOpenNotification(navigation) {
   const switchLease = useSwitchLease();
   const markRead = useMarkReadMutation();
 
-  return function openNotification({ id, lease_id: leaseId, target_type, target_id }) {
-    if (id) markRead.mutate({ ids: [id] });
+  return function openNotification({ id, read_at, lease_id: leaseId, target_type, target_id }) {
+    if (id && !read_at) markRead.mutate({ ids: [id] });
     if (leaseId && leaseId !== currentLeaseId) switchLease(leaseId);
     navigateToTarget(navigation, target_type, target_id);
   };

@@ -14,6 +14,7 @@ import {
   waitUntilLive,
 } from '../support';
 import {
+  countRequests,
   fillClaim,
   findClaimRow,
   listServerClaims,
@@ -206,9 +207,10 @@ describe('tapping a notification', () => {
 describe('the inbox', () => {
   async function openInboxWithAlert() {
     const driver = await backend.createDriver();
-    await renderRegisteredApp(driver);
+    const phone = await renderRegisteredApp(driver);
     await raiseBudgetAlert(driver);
     await pressButton('Inbox, 1 unread');
+    return phone;
   }
 
   test('says what will appear when it is empty', async () => {
@@ -225,6 +227,17 @@ describe('the inbox', () => {
     await pressButton(/^Unread\./);
 
     expect(await screen.findByRole('heading', { name: 'Fuel' })).toBeOnTheScreen();
+  });
+
+  test('does not mark a read notification again', async () => {
+    const phone = await openInboxWithAlert();
+    await pressButton('Mark all as read');
+    await screen.findByRole('heading', { name: 'Earlier' });
+
+    await pressButton(/^Fuel /);
+    await screen.findByRole('heading', { name: 'Transactions' });
+
+    expect(countRequests(phone, 'POST /notifications/read')).toBe(1);
   });
 
   test('clears the bell when all are marked as read', async () => {
