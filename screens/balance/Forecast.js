@@ -12,8 +12,11 @@ import Text from '../../components/Text';
 import { useIsFeatureOffered } from '../../services/lease.service';
 import { useIsBalanceHidden } from '../../stores/balanceVisibility.store';
 import { spacing } from '../../styles/theme';
-import { formatWholeDollars } from '../../utils/money';
-import { describeForecast, UNAVAILABLE_MESSAGES } from './forecastText';
+import {
+  describeForecast,
+  describeResponsibleCategory,
+  UNAVAILABLE_MESSAGES,
+} from './forecastText';
 
 function ForecastCard({ forecast }) {
   const isBalanceHidden = useIsBalanceHidden();
@@ -52,13 +55,11 @@ function ForecastCard({ forecast }) {
 function ResponsibleCategory({ category }) {
   const navigation = useNavigation();
   const canRequestChange = useIsFeatureOffered('budget_change');
-  const projection = formatWholeDollars(category.projected_annual_spend);
   return (
     <Banner
       tone="primary"
       icon="trending-up"
-      title={`${category.name} is furthest over its budget`}
-      message={`On track for ${projection} a year, against ${formatWholeDollars(category.annual_budget)}.`}
+      {...describeResponsibleCategory(category)}
       actionLabel={canRequestChange ? 'Request change' : 'See this budget'}
       onAction={() =>
         navigation.navigate(canRequestChange ? 'BudgetRequest' : 'CategoryDetail', {

@@ -37,3 +37,21 @@ export function describeForecast(forecast, { isBalanceHidden = false } = {}) {
     message: describeEnding(forecast, amountText),
   };
 }
+
+/**
+ * Returns the {title, message} for a forecast's `responsible_category`. One that is within its
+ * budget is named because its bill takes the balance below zero.
+ */
+export function describeResponsibleCategory(category) {
+  const { name, annual_budget: budget, projected_annual_spend: projection } = category;
+  if (convertToCents(projection) > convertToCents(budget)) {
+    return {
+      title: `${name} is furthest over its budget`,
+      message: `On track for ${formatWholeDollars(projection)} a year, against ${formatWholeDollars(budget)}.`,
+    };
+  }
+  return {
+    title: `${name} may be due before your balance covers it`,
+    message: `It costs about ${formatWholeDollars(projection)} a year.`,
+  };
+}

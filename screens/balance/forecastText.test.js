@@ -1,4 +1,4 @@
-import { describeForecast } from './forecastText';
+import { describeForecast, describeResponsibleCategory } from './forecastText';
 
 function createForecast({ startAmount, endAmount }) {
   return {
@@ -20,4 +20,17 @@ test('a balance that starts below zero does not say that it may run out', () => 
   const forecast = createForecast({ startAmount: '-20.00', endAmount: '-450.00' });
 
   expect(describeForecast(forecast).title).toBe("Your balance doesn't cover your costs so far");
+});
+
+test('a responsible category that is within its budget is not called over it', () => {
+  const category = {
+    name: 'Insurance',
+    annual_budget: '1400.00',
+    projected_annual_spend: '1400.00',
+  };
+
+  expect(describeResponsibleCategory(category)).toEqual({
+    title: 'Insurance may be due before your balance covers it',
+    message: 'It costs about $1,400 a year.',
+  });
 });

@@ -21,6 +21,12 @@ export const scenes = {
     await waitForText('Forecast');
   },
 
+  async 'annual-bill'({ openApp, pressButton, waitForText }) {
+    await openApp({ email: 'priya@example.com' });
+    await pressButton(/^Available balance/);
+    await waitForText('Forecast');
+  },
+
   ahead: createScene(TYPICAL_DRIVER, 'on track to finish'),
   short: createScene(
     { balance: { available: '1000.00' }, budgets: [{ spent_ytd: '650.00' }], transactions: [{}] },
