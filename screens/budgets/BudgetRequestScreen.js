@@ -19,6 +19,7 @@ import { invalidateTopics } from '../../services/queryClient';
 import { useIsOnline } from '../../stores/network.store';
 import { parseAmount } from '../../utils/money';
 import BudgetRequestFields from './BudgetRequestFields';
+import { hasPendingRequest } from './hasPendingRequest';
 import RequestHistory from './RequestHistory';
 
 const NEEDS_CONNECTION_MESSAGE = 'This request needs a connection. What you typed stays here.';
@@ -57,10 +58,8 @@ function BudgetRequestForm({ budget, lease }) {
   const requestsQuery = useBudgetRequestsQuery(budget);
   const createRequest = useCreateBudgetRequestMutation();
   const form = useForm({ defaultValues: { amount: '', note: '' }, mode: 'onTouched' });
-  const hasPendingRequest = Boolean(
-    requestsQuery.data?.items.some(({ state }) => state === 'pending'),
-  );
-  const guard = useUnsavedChangesGuard(form.formState.isDirty && !hasPendingRequest);
+  const isRequestPending = hasPendingRequest(requestsQuery.data);
+  const guard = useUnsavedChangesGuard(form.formState.isDirty && !isRequestPending);
 
   function sendRequest({ amount, note }) {
     const request = { category_id: budget.id, new_annual: parseAmount(amount), note: note.trim() };
@@ -72,7 +71,7 @@ function BudgetRequestForm({ budget, lease }) {
     });
   }
 
-  const footer = !hasPendingRequest && (
+  const footer = !isRequestPending && (
     <SendFooter mutation={createRequest} onSend={form.handleSubmit(sendRequest)} />
   );
 
@@ -82,7 +81,7 @@ function BudgetRequestForm({ budget, lease }) {
       footer={footer}
       onRefresh={() => invalidateTopics('budget-requests', 'budgets')}
     >
-      {hasPendingRequest ? (
+      {isRequestPending ? (
         <Banner
           tone="info"
           icon="time-outline"
@@ -94,7 +93,7 @@ function BudgetRequestForm({ budget, lease }) {
       )}
       <RequestHistory
         query={requestsQuery}
-        title={hasPendingRequest ? 'Your requests' : 'Earlier requests'}
+        title={isRequestPending ? 'Your requests' : 'Earlier requests'}
         providerName={lease.provider.name}
       />
       <DiscardChangesDialog guard={guard} title="Discard this request?" />

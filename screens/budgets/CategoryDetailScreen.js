@@ -4,6 +4,7 @@ import Screen from '../../components/Screen';
 import { SkeletonCard, SkeletonRows } from '../../components/Skeleton';
 import Text from '../../components/Text';
 import TransactionList from '../../components/TransactionList';
+import { useBudgetRequestsQuery } from '../../services/budgetRequests.service';
 import { useBudgetQuery, useBudgetTransactionsQuery } from '../../services/budgets.service';
 import { NOT_OFFERED_MESSAGE } from '../../services/errorMessages';
 import { useIsFeatureOffered, useLeaseQuery } from '../../services/lease.service';
@@ -11,6 +12,7 @@ import { invalidateTopics } from '../../services/queryClient';
 import { formatShortDate } from '../../utils/dates';
 import { describeOutlook } from './budgetText';
 import CategoryCard from './CategoryCard';
+import { hasPendingRequest } from './hasPendingRequest';
 
 function CategorySkeleton() {
   return (
@@ -21,16 +23,22 @@ function CategorySkeleton() {
   );
 }
 
-function RequestChangeButton({ onPress }) {
+function RequestChangeButton({ budget, onPress }) {
   const isOffered = useIsFeatureOffered('budget_change');
-  return (
-    <>
+  const requestsQuery = useBudgetRequestsQuery(budget);
+  if (isOffered && hasPendingRequest(requestsQuery.data)) {
+    return (
       <Button
-        label="Request change"
-        variant={isOffered ? 'primary' : 'secondary'}
-        isDisabled={!isOffered}
+        variant="secondary"
+        icon="time-outline"
+        label="View pending request"
         onPress={onPress}
       />
+    );
+  }
+  return (
+    <>
+      <Button label="Request change" isDisabled={!isOffered} onPress={onPress} />
       {!isOffered && (
         <Text variant="caption" color="textSecondary" align="center">
           {NOT_OFFERED_MESSAGE}
@@ -59,7 +67,10 @@ export default function CategoryDetailScreen({ navigation, route }) {
   const isLeaseClosed = useLeaseQuery().data?.is_closed;
 
   const footer = budgetQuery.data && !isLeaseClosed && (
-    <RequestChangeButton onPress={() => navigation.navigate('BudgetRequest', { categoryId })} />
+    <RequestChangeButton
+      budget={budgetQuery.data}
+      onPress={() => navigation.navigate('BudgetRequest', { categoryId })}
+    />
   );
 
   return (

@@ -124,6 +124,16 @@ describe('sending', () => {
     expect(screen.queryByRole('button', { name: 'Send request' })).toBeNull();
   });
 
+  test('the category then offers the pending request instead of a new one', async () => {
+    await openRequestForm();
+    await sendRequest('3900');
+    await screen.findByText('Pending');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'View pending request' })).toBeOnTheScreen();
+  });
+
   test('a lost reply still shows the one pending request', async () => {
     const { driver, phone } = await openRequestForm();
     phone.network.intercept(async (config, send) => {

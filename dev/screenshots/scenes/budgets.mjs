@@ -116,6 +116,13 @@ export const scenes = {
     await context.typeText('New yearly budget', '3,900');
   },
 
+  async 'category-pending'(context) {
+    await openRequestForm(context);
+    await sendRequest(context, '3,900');
+    await context.pressButton('Back');
+    await context.waitUntilToastHides();
+  },
+
   async 'request-pending'(context) {
     await openRequestForm(context);
     await sendRequest(context, '3,900');
