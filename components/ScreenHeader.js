@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '../styles/theme';
 import IconButton from './IconButton';
-import Text from './Text';
+import Text, { getMaxFontScale } from './Text';
 
 /** A large title on a tab; a back button and a centred title on a stack screen. */
 export default function ScreenHeader({ title, action, isTab }) {
@@ -12,7 +12,14 @@ export default function ScreenHeader({ title, action, isTab }) {
   if (isTab) {
     return (
       <View style={[styles.header, styles.tabHeader]}>
-        <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          adjustsFontSizeToFit
+          minimumFontScale={0.6}
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
         </Text>
         {action}
@@ -26,6 +33,7 @@ export default function ScreenHeader({ title, action, isTab }) {
         role="heading"
         variant="subheading"
         align="center"
+        maxFontSizeMultiplier={getMaxFontScale('title')}
         numberOfLines={2}
         style={styles.title}
       >

@@ -53,7 +53,7 @@ export default function BudgetRequestFields({ form, budget, lease }) {
       <EstimateCard
         lease={lease}
         categoryId={budget.id}
-        newAnnual={validateAmount(amountText) === true ? parseAmount(amountText) : null}
+        newAnnual={validateAmount(amountText) ? null : parseAmount(amountText)}
       />
       <TextField
         multiline
@@ -61,7 +61,6 @@ export default function BudgetRequestFields({ form, budget, lease }) {
         name="note"
         label="Note for your provider (optional)"
         maxLength={MAX_NOTE_LENGTH}
-        returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />
     </>
