@@ -1,14 +1,19 @@
 import { getAdapters } from '../adapters/registry';
 import { UNREVOKED_TOKENS_KEY } from '../constants/storageKeys';
+import { createMutex } from '../stores/mutex';
 import { api } from './api';
+
+const runExclusively = createMutex();
 
 async function readTokens() {
   return JSON.parse((await getAdapters().secureStore.getItem(UNREVOKED_TOKENS_KEY)) ?? '[]');
 }
 
-async function updateTokens(update) {
-  const tokens = update(await readTokens());
-  await getAdapters().secureStore.setItem(UNREVOKED_TOKENS_KEY, JSON.stringify(tokens));
+function updateTokens(transformTokens) {
+  return runExclusively(async () => {
+    const tokens = transformTokens(await readTokens());
+    await getAdapters().secureStore.setItem(UNREVOKED_TOKENS_KEY, JSON.stringify(tokens));
+  });
 }
 
 /** Returns true when the server no longer accepts `token`. */

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { getAdapters } from '../adapters/registry';
 import { getQueueKey } from '../constants/storageKeys';
+import { createMutex } from './mutex';
 
 /**
  * A claim or reading that the server has not accepted yet.
@@ -56,14 +57,8 @@ function writeItems(driverId, items) {
   return storage.setItem(key, JSON.stringify({ version: QUEUE_FORMAT_VERSION, items }));
 }
 
-let lastOperation = Promise.resolve();
-
-/** Runs `operation` after every earlier one has settled, so that no write undoes another. */
-function runExclusively(operation) {
-  const result = lastOperation.then(operation);
-  lastOperation = result.catch(() => {});
-  return result;
-}
+// One operation at a time, so that no write undoes another.
+const runExclusively = createMutex();
 
 /** Loads the saved queue of `driverId` into the store. */
 export function openQueue(driverId) {
