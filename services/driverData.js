@@ -24,10 +24,10 @@ export function closeDriverData() {
   closeQueryCache();
 }
 
-/** Deletes the copies of what the server holds. Runs whenever a session ends. */
+/** Deletes the copies of what the server holds. Runs after closeDriverData when a session ends. */
 export async function deleteDownloadedData(driverId) {
   await Promise.all([
-    deleteQueryCache(),
+    deleteQueryCache(driverId),
     deleteSelectedLease(driverId),
     getAdapters().documentFiles.deleteAll(driverId),
   ]);

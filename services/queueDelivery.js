@@ -4,6 +4,7 @@ import { api, ApiError } from './api';
 import { uploadPhoto } from './claims.service';
 import { cacheAcceptedClaim, cacheAcceptedReading } from './listCache';
 import { removeItem, updateItem } from './queue.service';
+import { saveQueryCache } from './queryCache';
 import { invalidateTopics } from './queryClient';
 
 /** @typedef {import('../stores/queue.store').QueueItem} QueueItem */
@@ -68,5 +69,7 @@ export async function deliverItem(item, { driverId, signal }) {
   }
   if (!signal.aborted) cacheRecord(response.data, item.leaseId);
   await invalidateTopics(isReading ? 'readings' : 'claims');
+  // The saved lists must hold the record before the saved queue stops holding it.
+  await saveQueryCache();
   await removeItem(driverId, item);
 }

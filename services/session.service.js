@@ -39,9 +39,12 @@ export function unloadSession({ wasExpired = false } = {}) {
 
 async function endSession(driverId, { wasExpired }) {
   const { secureStore, pushGateway } = getAdapters();
-  const deletion = deleteDownloadedData(driverId);
   unloadSession({ wasExpired });
-  await Promise.all([deletion, secureStore.removeItem(SESSION_KEY), pushGateway.dismissAll()]);
+  await Promise.all([
+    deleteDownloadedData(driverId),
+    secureStore.removeItem(SESSION_KEY),
+    pushGateway.dismissAll(),
+  ]);
 }
 
 /** Returns to sign-in after a 401. Unsent claims and readings wait for the same driver. */

@@ -4,6 +4,7 @@ import { installAdapters } from '../adapters/registry';
 import { startLockTimer } from '../stores/lock.store';
 import { useNetworkStore } from '../stores/network.store';
 import { configureApi } from './api';
+import { saveQueryCache } from './queryCache';
 import { revokePendingTokens } from './revocation';
 import { expireSession, restoreSession, unloadSession } from './session.service';
 
@@ -20,7 +21,12 @@ function handleAppStateChange(status) {
   const isForeground = status === 'active';
   useNetworkStore.setState({ isForeground });
   focusManager.setFocused(isForeground);
-  if (isForeground) revokePendingTokens();
+  if (isForeground) {
+    revokePendingTokens();
+  } else {
+    // Timers stop in the background, where the system may kill the app.
+    saveQueryCache();
+  }
 }
 
 /** Connects the app to `adapters` and restores the saved session. Returns the stop function. */

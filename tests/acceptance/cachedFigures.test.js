@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   advanceClock,
@@ -114,6 +114,16 @@ test('offline, a category that was never opened shows its figures', async () => 
   await openCategory('Fuel');
 
   expect(screen.getByText('$2,300.00')).toBeOnTheScreen();
+});
+
+test('leaving the app saves the cache without waiting for its timer', async () => {
+  const { phone } = await launchAsNewDriver();
+  await screen.findByText('$1,842.15');
+
+  await act(async () => phone.appState.setStatus('background'));
+  await relaunchOffline(phone, 0);
+
+  expect(screen.getByText('$1,842.15')).toBeOnTheScreen();
 });
 
 test('with no cache, a failure offers Retry', async () => {

@@ -43,7 +43,7 @@ export async function leaveApp(phone, durationMs) {
   await act(async () => phone.appState.setStatus('active'));
 }
 
-/** Waits until the saved query cache of `driver` holds `text`. Saves are throttled to one a second. */
+/** Waits until the saved query cache of `driver` holds `text`. A change is saved within a second. */
 export function waitUntilCached(phone, driver, text) {
   const key = getQueryCacheKey(driver.session.driver_id);
   return waitFor(async () => expect(await phone.storage.getItem(key)).toContain(text));
