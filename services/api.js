@@ -62,7 +62,14 @@ api.interceptors.request.use((config) => {
   return config;
 });
 
-api.interceptors.response.use(undefined, (error) => {
+/** A proxy may answer 200 with a page of its own, which must not pass for the server's reply. */
+function rejectTextBody(response) {
+  const { config, data } = response;
+  if (typeof data !== 'string' || data === '') return response;
+  throw new ApiError({ code: 'network', message: `the reply from ${config.url} is not JSON` });
+}
+
+api.interceptors.response.use(rejectTextBody, (error) => {
   // A late 401 for an earlier session must not end the current one.
   const authorization = getAuthorization();
   const isCurrentSession = authorization && error.config?.headers.Authorization === authorization;
