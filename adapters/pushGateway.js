@@ -8,7 +8,8 @@ Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner for a silent notification.
+    shouldPlaySound: Platform.OS === 'android',
     shouldSetBadge: false,
   }),
 });
@@ -68,6 +69,9 @@ export const pushGateway = {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 
-  /** Removes the app's notifications from the notification centre. */
-  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+  /** Removes the app's notifications from the notification centre, and any undelivered tap. */
+  async dismissAll() {
+    Notifications.clearLastNotificationResponse();
+    await Notifications.dismissAllNotificationsAsync();
+  },
 };

@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(async () => ({ type: 'ios', data: 'device-token' })),
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: jest.fn(),
@@ -18,6 +19,7 @@ jest.mock('expo-notifications', () => ({
 
 const DATA = { target_type: 'claim', target_id: 'claim-1' };
 const NOTIFICATION = { request: { content: { data: DATA } } };
+const [[foregroundHandler]] = Notifications.setNotificationHandler.mock.calls;
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -74,5 +76,19 @@ test('the tap that launched the app is delivered, then cleared', () => {
   pushGateway.onMessage(listener);
 
   expect(listener.mock.calls).toEqual([[{ data: DATA, isTapped: true }]]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+test('a foreground notification shows a banner, with the sound that Android needs for one', async () => {
+  expect(await foregroundHandler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: Platform.select({ ios: false, android: true }),
+  });
+});
+
+test('dismissAll also discards a tap that no listener has received', async () => {
+  await pushGateway.dismissAll();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
 });

@@ -26,7 +26,10 @@ export async function restoreSession() {
 
 /** @param {Session} session The reply to a sign-in. */
 export async function beginSession(session) {
-  await getAdapters().secureStore.setItem(SESSION_KEY, JSON.stringify(session));
+  const { secureStore, pushGateway } = getAdapters();
+  // A notification that arrived or was tapped before this sign-in may name another driver's lease.
+  await pushGateway.dismissAll();
+  await secureStore.setItem(SESSION_KEY, JSON.stringify(session));
   await activateSession(session, { isNewSignIn: true });
 }
 

@@ -19,7 +19,9 @@ export function createFakePushGateway({ permission = 'granted' }) {
       return emitter.subscribe(listener);
     },
 
-    async dismissAll() {},
+    async dismissAll() {
+      launchTap = null;
+    },
 
     permission,
     promptAnswer: 'granted',
