@@ -26,9 +26,12 @@ export const queryClient = new QueryClient({
 });
 
 /** Refetches the mounted queries that `topics` affect, and marks the other affected ones stale. */
-export function invalidateTopics(...topics) {
+export async function invalidateTopics(...topics) {
   const affectedTopics = topics.flatMap((topic) => [topic, ...(DEPENDENT_TOPICS[topic] ?? [])]);
-  return queryClient.invalidateQueries({
-    predicate: (query) => affectedTopics.includes(query.queryKey[0]),
+  const isAffected = (query) => affectedTopics.includes(query.queryKey[0]);
+  // invalidateQueries restarts a refetch but not a first fetch, whose reply may predate the change.
+  await queryClient.cancelQueries({
+    predicate: (query) => isAffected(query) && query.state.data === undefined,
   });
+  await queryClient.invalidateQueries({ predicate: isAffected });
 }
