@@ -51,7 +51,9 @@ export function connectLiveUpdates(token, { hasMissedUpdates }) {
 
   return function disconnect() {
     cancelRetry?.();
-    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.onmessage = socket.onclose = null;
+    // Android ignores close() while the socket is still connecting.
+    socket.onopen = () => socket.close();
     socket.close();
   };
 }

@@ -4,7 +4,7 @@ import { connectLiveUpdates } from './liveUpdates';
 
 function connectWithoutJitter() {
   jest.spyOn(Math, 'random').mockReturnValue(0);
-  const socket = {};
+  const socket = { close: jest.fn() };
   const delays = [];
   installAdapters({
     network: { openSocket: () => socket },
@@ -16,8 +16,8 @@ function connectWithoutJitter() {
     },
   });
   configureApi({ baseUrl: 'http://127.0.0.1' });
-  connectLiveUpdates('token', { hasMissedUpdates: false });
-  return { socket, delays };
+  const disconnect = connectLiveUpdates('token', { hasMissedUpdates: false });
+  return { socket, delays, disconnect };
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -39,4 +39,13 @@ test('a connection that opens resets the retry delay', () => {
   socket.onclose({ code: 1006 });
 
   expect(delays).toEqual([1000, 2000, 1000]);
+});
+
+test('a socket that opens after the disconnection is closed again', () => {
+  const { socket, disconnect } = connectWithoutJitter();
+  disconnect();
+
+  socket.onopen();
+
+  expect(socket.close).toHaveBeenCalledTimes(2);
 });
