@@ -41,25 +41,25 @@ function readClocks() {
   return { wallTime: clock.now(), monotonicTime: clock.getMonotonicTime() };
 }
 
-function shouldLockOnReturn(departure) {
-  const arrival = readClocks();
-  const wallElapsedMs = arrival.wallTime - departure.wallTime;
-  const monotonicElapsedMs = arrival.monotonicTime - departure.monotonicTime;
+function shouldLockOnReturn(backgroundClocks) {
+  const currentClocks = readClocks();
+  const wallElapsedMs = currentClocks.wallTime - backgroundClocks.wallTime;
+  const monotonicElapsedMs = currentClocks.monotonicTime - backgroundClocks.monotonicTime;
   const wasClockSetBack = wallElapsedMs < monotonicElapsedMs - CLOCK_DRIFT_TOLERANCE_MS;
   return wasClockSetBack || wallElapsedMs >= LOCK_TIMEOUT_MS;
 }
 
 /** Locks the app when it returns from 5 minutes in the background. Returns the stop function. */
 export function startLockTimer() {
-  let departure = null;
+  let backgroundClocks = null;
   // 'inactive' is ignored: iOS reports it for Face ID and the control centre.
   return getAdapters().appState.subscribe((status) => {
-    if (status === 'background') departure ??= readClocks();
-    if (status !== 'active' || !departure) return;
+    if (status === 'background') backgroundClocks ??= readClocks();
+    if (status !== 'active' || !backgroundClocks) return;
 
-    if (useLockStore.getState().setting === 'on' && shouldLockOnReturn(departure)) {
+    if (useLockStore.getState().setting === 'on' && shouldLockOnReturn(backgroundClocks)) {
       useLockStore.setState({ isLocked: true });
     }
-    departure = null;
+    backgroundClocks = null;
   });
 }
