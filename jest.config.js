@@ -20,4 +20,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/tests/support/globalSetup.js',
   testTimeout: 120_000,
+  // A worker's heap grows with each file, and a large one takes longer to free than Jest waits at exit.
+  workerIdleMemoryLimit: '768MB',
 };
