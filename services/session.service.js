@@ -26,7 +26,10 @@ export async function restoreSession() {
 
 /** @param {Session} session The reply to a sign-in. */
 export async function beginSession(session) {
-  await getAdapters().secureStore.setItem(SESSION_KEY, JSON.stringify(session));
+  const { secureStore, pushGateway } = getAdapters();
+  // A notification that arrived or was tapped before this sign-in may name another driver's lease.
+  await pushGateway.dismissAll();
+  await secureStore.setItem(SESSION_KEY, JSON.stringify(session));
   await activateSession(session, { isNewSignIn: true });
 }
 
@@ -39,9 +42,12 @@ export function unloadSession({ wasExpired = false } = {}) {
 
 async function endSession(driverId, { wasExpired }) {
   const { secureStore, pushGateway } = getAdapters();
-  const deletion = deleteDownloadedData(driverId);
   unloadSession({ wasExpired });
-  await Promise.all([deletion, secureStore.removeItem(SESSION_KEY), pushGateway.dismissAll()]);
+  await Promise.all([
+    deleteDownloadedData(driverId),
+    secureStore.removeItem(SESSION_KEY),
+    pushGateway.dismissAll(),
+  ]);
 }
 
 /** Returns to sign-in after a 401. Unsent claims and readings wait for the same driver. */
