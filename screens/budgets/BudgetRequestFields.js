@@ -57,6 +57,7 @@ export default function BudgetRequestFields({ form, budget, lease }) {
       />
       <TextField
         multiline
+        submitBehavior="blurAndSubmit"
         control={control}
         name="note"
         label="Note for your provider (optional)"

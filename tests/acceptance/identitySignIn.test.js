@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { backend, createPhone, pressButton, renderApp, signInWithCode } from '../support';
+import { createDriverEmail, createPhone, pressButton, renderApp, signInWithCode } from '../support';
 
 const LOCK_SETUP_TITLE = 'Lock the app?';
-
-async function createDriverEmail() {
-  return (await backend.loadLease(await backend.createProvider(), {})).email;
-}
 
 async function continueWith(providerTitle, account) {
   const phone = await renderApp();

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceClock,
   backend,
+  createDriverEmail,
   createPhone,
   pressButton,
   relaunchApp,
@@ -14,10 +15,6 @@ import {
 
 const NO_LEASE_MESSAGE =
   'No lease found for this email. Ask your provider to check the email they hold.';
-
-async function createDriverEmail() {
-  return (await backend.loadLease(await backend.createProvider(), {})).email;
-}
 
 async function requestCode(email) {
   await typeText('Email', email);

@@ -13,3 +13,8 @@ beforeAll(async () => {
 });
 
 afterAll(() => server?.stop());
+
+/** Returns the address of a new driver who has not signed in. */
+export async function createDriverEmail() {
+  return (await backend.loadLease(await backend.createProvider(), {})).email;
+}
