@@ -59,6 +59,21 @@ func TestSearchWithManyMatchesPagesInReferenceOrder(t *testing.T) {
 	require.NotContains(t, text, owner.Lease.LeaseRef)
 }
 
+func TestSearchWithManyMatchesAfterOtherLeasesListsAll(t *testing.T) {
+	owner := newTenant(t)
+	for index := range 100 {
+		owner.server.CreateLease(owner.Driver, func(row *model.Lease) { row.LeaseRef = fmt.Sprintf("A-%03d", index) })
+	}
+	owner.createLeases(lease.MaxMatchCount + 10)
+
+	path := "/console/leases?q=blk"
+	for range 4 {
+		path = owner.admin.getNextPagePath(path)
+	}
+
+	require.Regexp(t, "BULK-200.*BULK-209", owner.admin.getText(path))
+}
+
 func TestClaimSearchSaysWhenTooManyLeasesMatch(t *testing.T) {
 	owner := newTenant(t)
 	owner.createLeases(lease.MaxMatchCount + 1)

@@ -17,6 +17,12 @@ import (
 // MaxMatchCount bounds the work of FindMatches.
 const MaxMatchCount = 200
 
+// Text is common if it matches minCommonMatchCount of the first sampleLeaseCount leases.
+const (
+	sampleLeaseCount    = 100
+	minCommonMatchCount = 5
+)
+
 // These are the expressions of the trigram indexes leases_search_idx and drivers_search_idx.
 const (
 	leaseText  = `replace(l.lease_ref || '|' || l.rego, ' ', '')`
@@ -52,12 +58,7 @@ func (s *Service) FindMatches(ctx context.Context, providerID uuid.UUID, text st
 		}
 	}
 	leaseIDs := []uuid.UUID{}
-	leaseCondition, driverCondition := buildConditions(text)
-	err := s.DB.WithContext(ctx).Raw(`
-		(SELECT l.id FROM leases l WHERE l.provider_id = ? AND ? LIMIT ?)
-		UNION
-		(SELECT l.id FROM drivers d JOIN leases l ON l.driver_id = d.id WHERE d.provider_id = ? AND ? LIMIT ?)`,
-		providerID, leaseCondition, MaxMatchCount+1, providerID, driverCondition, MaxMatchCount+1).Scan(&leaseIDs).Error
+	err := s.selectMatchingIDs(ctx, providerID, text, new(MaxMatchCount+1)).Scan(&leaseIDs).Error
 	if err != nil {
 		return Matches{}, fmt.Errorf("search leases of provider %s: %w", providerID, err)
 	}
@@ -83,12 +84,32 @@ func (s *Service) Search(ctx context.Context, providerID uuid.UUID, text string,
 	if err != nil {
 		return paging.Page[Row]{}, err
 	}
-	if matches.IsPartial {
-		// Common text fills a page sooner by a scan in order than by collecting and sorting every match.
-		leaseCondition, driverCondition := buildConditions(text)
-		return paging.Find(query.Where("(? OR ?)", leaseCondition, driverCondition), page, byReference)
+	if !matches.IsPartial {
+		return paging.Find(query.Where("l.id = ANY(?)", database.Array(matches.LeaseIDs)), page, byReference)
 	}
-	return paging.Find(query.Where("l.id = ANY(?)", database.Array(matches.LeaseIDs)), page, byReference)
+	// Common text fills a page soonest by a scan in order. For other text, such as a surname, that scan would read
+	// most of the leases, so the indexes supply every match.
+	leaseCondition, driverCondition := buildConditions(text)
+	condition := gorm.Expr("(? OR ?)", leaseCondition, driverCondition)
+	sample := s.selectRows(ctx, providerID).Select("? AS is_match", condition).Order("l.lease_ref").Limit(sampleLeaseCount)
+	var sampleMatchCount int64
+	if err := s.DB.WithContext(ctx).Table("(?) AS sample", sample).Where("is_match").Count(&sampleMatchCount).Error; err != nil {
+		return paging.Page[Row]{}, fmt.Errorf("sample leases of provider %s: %w", providerID, err)
+	}
+	if sampleMatchCount < minCommonMatchCount {
+		condition = gorm.Expr("l.id = ANY(ARRAY(?))", s.selectMatchingIDs(ctx, providerID, text, nil))
+	}
+	return paging.Find(query.Where(condition), page, byReference)
+}
+
+// selectMatchingIDs takes at most limit matches from each of the two indexes. A nil limit takes all.
+func (s *Service) selectMatchingIDs(ctx context.Context, providerID uuid.UUID, text string, limit *int) *gorm.DB {
+	leaseCondition, driverCondition := buildConditions(text)
+	return s.DB.WithContext(ctx).Raw(`
+		(SELECT l.id FROM leases l WHERE l.provider_id = ? AND ? LIMIT ?)
+		UNION
+		(SELECT l.id FROM drivers d JOIN leases l ON l.driver_id = d.id WHERE d.provider_id = ? AND ? LIMIT ?)`,
+		providerID, leaseCondition, limit, providerID, driverCondition, limit)
 }
 
 // FindRow returns the provider's lease leaseID with its driver's details.
