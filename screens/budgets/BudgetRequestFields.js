@@ -57,7 +57,6 @@ export default function BudgetRequestFields({ form, budget, lease }) {
       />
       <TextField
         multiline
-        submitBehavior="blurAndSubmit"
         control={control}
         name="note"
         label="Note for your provider (optional)"

@@ -19,10 +19,10 @@ after(() => preview?.stop());
 
 /** Opens the app as `driver`, and waits until it has registered for push. */
 async function launchApp(driver) {
-  const { createStage } = await import('../../dev/screenshots/stage.mjs');
+  const { createSceneContext } = await import('../../dev/screenshots/sceneContext.mjs');
   const page = await (await createContext({ width: 390, height: 844 })).newPage();
   page.setDefaultTimeout(TIMEOUT_MS);
-  const app = createStage({ page, backend, previewUrl: preview.url });
+  const app = createSceneContext({ page, backend, previewUrl: preview.url });
   const isRegistration = (response) =>
     response.request().method() === 'POST' && response.url().endsWith('/devices');
   await Promise.all([page.waitForResponse(isRegistration), app.openApp({ driver })]);
