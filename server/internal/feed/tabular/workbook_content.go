@@ -19,6 +19,8 @@ var errOversizedRow = apperror.TooLarge("a row of the workbook exceeds the limit
 type contentCheck struct {
 	// requiredColumnCount is the fewest values in a row of data. Title rows and empty rows have fewer, and are not counted.
 	requiredColumnCount int
+	// reader serves every part. Its buffer of maxRowBytes bounds a segment.
+	reader *bufio.Reader
 
 	isInItem       bool
 	itemBytes      int
@@ -30,6 +32,10 @@ type contentCheck struct {
 	maxSharedStringBytes int
 }
 
+func newContentCheck(requiredColumnCount int) *contentCheck {
+	return &contentCheck{requiredColumnCount: requiredColumnCount, reader: bufio.NewReaderSize(nil, maxRowBytes)}
+}
+
 func (c *contentCheck) readPart(part *zip.File) error {
 	content, err := part.Open()
 	if err != nil {
@@ -37,9 +43,9 @@ func (c *contentCheck) readPart(part *zip.File) error {
 	}
 	defer content.Close()
 	c.isInItem, c.sheetRowCount = false, 0
-	reader := bufio.NewReaderSize(content, maxRowBytes)
+	c.reader.Reset(content)
 	for {
-		segment, err := reader.ReadSlice('<')
+		segment, err := c.reader.ReadSlice('<')
 		if errors.Is(err, bufio.ErrBufferFull) {
 			return errOversizedRow
 		}

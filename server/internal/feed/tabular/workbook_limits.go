@@ -24,7 +24,7 @@ func checkWorkbookLimits(parts []*zip.File, requiredColumnCount int) error {
 	if err := checkUnpackedSize(parts); err != nil {
 		return err
 	}
-	check := contentCheck{requiredColumnCount: requiredColumnCount}
+	check := newContentCheck(requiredColumnCount)
 	for _, part := range filterDataParts(parts) {
 		if err := check.readPart(part); err != nil {
 			return err
