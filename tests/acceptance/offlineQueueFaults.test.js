@@ -21,11 +21,11 @@ import {
   findClaimRow,
   launchOnClaims,
   listServerClaims,
+  queueReading,
   readSavedQueue,
   startClaim,
   submitForm,
   takePhoto,
-  waitUntilIdle,
   waitUntilQueueIsEmpty,
 } from '../support/claims';
 
@@ -154,12 +154,7 @@ describe('when the connection drops just after the server accepts', () => {
   });
 
   test('a reading, it stays in the list', async () => {
-    const { driver, phone } = await launchOnClaims();
-    await openTab('Kilometres');
-    await waitUntilIdle();
-    await setOnline(phone, false);
-    await enterReading('20000');
-    await screen.findByText('Queued');
+    const { driver, phone } = await queueReading();
     disconnectAfterPost(phone, '/readings');
 
     await setOnline(phone, true);

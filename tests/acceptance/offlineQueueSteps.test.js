@@ -7,14 +7,13 @@ import { backend, getRelativeDate, openTab, pressButton, relaunchApp, setOnline 
 import {
   countRequests,
   enterClaim,
-  enterReading,
   findClaimRow,
   launchOnClaims,
   listServerClaims,
+  queueReading,
   readSavedQueue,
   submitForm,
   takePhoto,
-  waitUntilIdle,
   waitUntilQueueIsEmpty,
 } from '../support/claims';
 
@@ -52,16 +51,6 @@ async function queueHomeCharging() {
   await pressButton('Claim home charging');
   await takePhoto();
   await submitForm();
-  return { driver, phone };
-}
-
-async function queueReading() {
-  const { driver, phone } = await launchOnClaims();
-  await openTab('Kilometres');
-  await waitUntilIdle();
-  await setOnline(phone, false);
-  await enterReading('20000');
-  await screen.findByText('Queued');
   return { driver, phone };
 }
 

@@ -6,19 +6,7 @@ const { launchChromium } = require('../../dev/backend/chromium');
 const { createBackendClient } = require('../../dev/backend/client');
 const { createConsoleUser } = require('../../dev/backend/console');
 const { buildDevServer, startTemporaryServer } = require('../../dev/backend/process');
-const { CLOCK_OFFSET_MS } = require('../support/shiftedDate');
-
-/** Moves the global Date by `offsetMs`. It also runs in the browser, so it uses no outer variable. */
-function shiftGlobalDate(offsetMs) {
-  const SystemDate = Date;
-  globalThis.Date = class extends SystemDate {
-    static now = () => SystemDate.now() + offsetMs;
-
-    constructor(...args) {
-      super(...(args.length > 0 ? args : [Date.now()]));
-    }
-  };
-}
+const { CLOCK_OFFSET_MS, shiftGlobalDate } = require('../support/shiftedDate');
 
 // The tests, the server and the browser share one shifted clock and one time zone.
 process.env.TZ = 'Australia/Sydney';

@@ -4,7 +4,7 @@ import { getQueueKey } from '../../constants/storageKeys';
 import { renderReceipt } from '../../dev/backend/claims';
 import { getRelativeDate } from '../../dev/backend/rows';
 import { queryClient } from '../../services/queryClient';
-import { openTab, pickDate, pressButton, typeText } from './actions';
+import { openTab, pickDate, pressButton, setOnline, typeText } from './actions';
 import { backend } from './backend';
 import { renderApp } from './phone';
 
@@ -96,4 +96,15 @@ export function waitUntilQueueIsEmpty(phone, driver) {
 
 export function countRequests(phone, request) {
   return phone.network.requests.filter((other) => other === request).length;
+}
+
+/** Leaves a new driver offline on Kilometres, with a reading of 20,000 km in the queue. */
+export async function queueReading() {
+  const { driver, phone } = await launchOnClaims();
+  await openTab('Kilometres');
+  await waitUntilIdle();
+  await setOnline(phone, false);
+  await enterReading('20000');
+  await screen.findByText('Queued');
+  return { driver, phone };
 }

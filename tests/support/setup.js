@@ -1,9 +1,9 @@
 import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
-import { ShiftedDate } from './shiftedDate';
+import { CLOCK_OFFSET_MS, shiftGlobalDate } from './shiftedDate';
 
-globalThis.Date = ShiftedDate;
+shiftGlobalDate(CLOCK_OFFSET_MS);
 
 jest.mock(
   'react-native-safe-area-context',
